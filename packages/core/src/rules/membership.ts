@@ -1,0 +1,2 @@
+export const isMembershipActive = (expiresAt: Date | string | null, now: Date) =>
+  expiresAt !== null && new Date(expiresAt) > now;
