@@ -1,0 +1,44 @@
+import type { HomeRecords } from "@bothways/core/views/home";
+import type { EntityManager } from "typeorm";
+
+import { COUPLE_STATE_SQL, GOAL_WITH_WEEKS_SQL } from "./loadCoupleStates";
+import { reviveInstants, runStatement } from "./statement";
+
+const LOAD_HOME_SQL = `
+  SELECT to_json(me) AS me, ${COUPLE_STATE_SQL},
+    (SELECT to_json(goal) FROM (
+      SELECT ${GOAL_WITH_WEEKS_SQL} FROM (
+        SELECT * FROM goals
+        WHERE "ownerId" = me.id AND "abandonReason" IS DISTINCT FROM 'draftDiscarded'
+          AND NOT EXISTS (SELECT FROM goals WHERE "ownerId" = me.id AND "endedAt" IS NULL)
+        ORDER BY "createdAt" DESC LIMIT 1) g) goal) AS "lastEndedGoal",
+    (SELECT json_build_object(
+        'checkIn', k,
+        'goal', (SELECT json_build_object('title', title, 'emoji', emoji) FROM goals WHERE id = k."goalId"),
+        'isCheered', EXISTS (SELECT FROM messages WHERE "checkInId" = k.id))
+      FROM (
+        SELECT * FROM check_ins
+        WHERE "userId" = (SELECT id FROM users WHERE "coupleId" = c.id AND id <> me.id) AND NOT "isDeleted"
+        ORDER BY at DESC, id DESC LIMIT 1) k) AS "partnerLatestCheckIn",
+    (SELECT to_json(message) FROM (
+      SELECT * FROM messages WHERE "toId" = me.id AND NOT "isRead"
+      ORDER BY "sentAt" DESC LIMIT 1) message) AS "latestUnreadMessage",
+    EXISTS (SELECT FROM goals WHERE "ownerId" = me.id AND status <> 'draft'
+      AND "abandonReason" IS DISTINCT FROM 'draftDiscarded') AS "hasHistory",
+    ARRAY(SELECT id FROM check_ins WHERE id = ANY($2) AND "userId" = me.id) AS "storedCheckInIds"
+  FROM users me
+  LEFT JOIN couples c ON c.id = me."coupleId"
+  WHERE me.id = $1`;
+
+/** Loads the candidate records of the home view in one snapshot. The view decides which are visible. */
+export const loadHome = async (
+  manager: EntityManager,
+  userId: string,
+  pendingCheckInIds: string[],
+) => {
+  const [records] = await runStatement<HomeRecords>(manager, LOAD_HOME_SQL, [
+    userId,
+    pendingCheckInIds,
+  ]);
+  return reviveInstants(records);
+};
