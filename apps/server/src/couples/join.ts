@@ -1,0 +1,84 @@
+import { ApiError } from "@bothways/core/errors";
+import type { CoupleState } from "@bothways/core/rules/coupleState";
+import { assertInviteUsable, pairMembers } from "@bothways/core/rules/pairing";
+import { settleCouple } from "@bothways/core/rules/settle";
+import { toCoupleView } from "@bothways/core/views/couples";
+import { CoupleEntity } from "@bothways/db/entities/couples";
+import { MessageEntity } from "@bothways/db/entities/messages";
+import { lockCoupleState } from "@bothways/db/sql/loadCoupleStates";
+import type { EntityManager } from "typeorm";
+
+import type { UserContext } from "../context";
+import { refreshMembership } from "../membership/service";
+import { beginSettledUpdate, saveUpdates } from "./settlement";
+import { lockUnpairedUser } from "./transaction";
+
+type JoinerRecords = Omit<CoupleState, "couple">;
+
+const lockCouples = async (manager: EntityManager, coupleIds: (string | null)[]) => {
+  const states: CoupleState[] = [];
+  for (const coupleId of new Set(coupleIds.filter((id) => id !== null).toSorted())) {
+    const state = await lockCoupleState(manager, coupleId);
+    if (!state) throw new ApiError("concurrentChange");
+    states.push(state);
+  }
+  return states;
+};
+
+const mergeStates = (invited: CoupleState, joiner: JoinerRecords): CoupleState => ({
+  couple: invited.couple,
+  members: [...invited.members, ...joiner.members],
+  goals: [...invited.goals, ...joiner.goals],
+  gifts: [...invited.gifts, ...joiner.gifts],
+  liveSessions: [...invited.liveSessions, ...joiner.liveSessions],
+});
+
+const joinByCode = (context: UserContext, inviteCode: string) =>
+  context.database.transaction(async (manager) => {
+    const { viewer, clock } = context;
+    const invite = await manager.findOneBy(CoupleEntity, { inviteCode });
+    if (!invite) throw new ApiError("inviteUnknown");
+
+    const states = await lockCouples(manager, [invite.id, viewer.coupleId]);
+    const invited = states.find(({ couple }) => couple.inviteCode === inviteCode);
+    const own = states.find(({ couple }) => couple.id === viewer.coupleId);
+    if (!invited) throw new ApiError("inviteUnknown");
+    // A joiner whose reply was lost sends the same code again.
+    if (invited === own && invited.couple.inviterId !== viewer.id)
+      return toCoupleView(invited, context);
+    assertInviteUsable(invited.couple, viewer.id, clock.now());
+    if (own?.couple.pairedAt) throw new ApiError("alreadyPaired");
+
+    const joinerRecords = own ?? {
+      members: [await lockUnpairedUser(manager, viewer.id)],
+      goals: [],
+      gifts: [],
+      liveSessions: [],
+    };
+    const update = beginSettledUpdate(mergeStates(invited, joinerRecords), clock.now());
+    const [inviter, joiner] = update.members;
+    if (!inviter || !joiner) throw new ApiError("concurrentChange");
+
+    pairMembers(update, { inviter, joiner });
+    for (const { id, coupleId, receiverId } of update.gifts) {
+      await manager.update(MessageEntity, { giftId: id }, { coupleId, toId: receiverId });
+    }
+    if (own) await manager.delete(CoupleEntity, own.couple.id);
+    await refreshMembership(manager, update);
+    settleCouple(update);
+    await saveUpdates(manager, [update]);
+    return toCoupleView(update, context);
+  });
+
+export const joinCouple = async (
+  context: UserContext,
+  { code, ip }: { code: string; ip: string },
+) => {
+  const { wrongInviteCodesPerUser, wrongInviteCodesPerIp } = context.rateLimits;
+  await wrongInviteCodesPerUser.consume(context.viewer.id);
+  await wrongInviteCodesPerIp.consume(ip);
+  const couple = await joinByCode(context, code);
+  await wrongInviteCodesPerUser.refund(context.viewer.id);
+  await wrongInviteCodesPerIp.refund(ip);
+  return couple;
+};

@@ -1,0 +1,80 @@
+import { randomUUID } from "node:crypto";
+
+import type { ChangeTopic } from "@bothways/core/contract/events";
+import {
+  beginCoupleUpdate,
+  type CoupleState,
+  type CoupleUpdate,
+} from "@bothways/core/rules/coupleState";
+import { diffCoupleUpdate, listChangedTopics } from "@bothways/core/rules/diff";
+import { settleCouple } from "@bothways/core/rules/settle";
+import { lockCoupleState, lockDueCoupleStates } from "@bothways/db/sql/loadCoupleStates";
+import { saveChanges } from "@bothways/db/sql/saveChanges";
+import type { EntityManager } from "typeorm";
+
+import type { ServerContext } from "../context";
+import type { Change } from "../events/channel";
+import { createJob, JOB_PRIORITY } from "../jobs/queue";
+
+const SETTLEMENT_BATCH_SIZE = 250;
+
+/** Returns a working copy of a locked `state` in which everything due at `now` has been applied. */
+export const beginSettledUpdate = (state: CoupleState, now: Date) => {
+  const update = beginCoupleUpdate(state, { now, createId: randomUUID });
+  settleCouple(update);
+  return update;
+};
+
+type SaveOptions = {
+  /** Topics changed by writes that `updates` do not track. */
+  extraTopics?: ChangeTopic[];
+  priority?: number;
+};
+
+/** Saves `updates`, and queues their notices and change events, in `manager`'s transaction. */
+export const saveUpdates = (
+  manager: EntityManager,
+  updates: CoupleUpdate[],
+  { extraTopics = [], priority }: SaveOptions = {},
+) => {
+  const diffs = [];
+  const changes: Change[] = [];
+  for (const update of updates) {
+    const diff = diffCoupleUpdate(update);
+    const topics = [...new Set([...listChangedTopics(diff), ...extraTopics])];
+    diffs.push(diff);
+    if (topics.length > 0)
+      changes.push({ userIds: update.stored.members.map((member) => member.id), topics });
+  }
+
+  const jobs = updates
+    .flatMap((update) => update.notices)
+    .map((event) =>
+      createJob("sendNotice", { recipientId: event.recipientId, events: [event] }, priority),
+    );
+  if (changes.length > 0) jobs.push(createJob("publishChanges", { changes }, priority));
+  return saveChanges(manager, { diffs, jobs });
+};
+
+export const settleOneCouple = ({ clock, database }: ServerContext, coupleId: string) =>
+  database.transaction(async (manager) => {
+    const state = await lockCoupleState(manager, coupleId);
+    if (state) await saveUpdates(manager, [beginSettledUpdate(state, clock.now())]);
+  });
+
+/** Settles every couple that is due, `batchSize` in each transaction. */
+export const settleDueCouples = async (
+  { clock, database }: ServerContext,
+  batchSize = SETTLEMENT_BATCH_SIZE,
+) => {
+  let settledCount: number;
+  do {
+    settledCount = await database.transaction(async (manager) => {
+      const now = clock.now();
+      const states = await lockDueCoupleStates(manager, { now, limit: batchSize });
+      const updates = states.map((state) => beginSettledUpdate(state, now));
+      await saveUpdates(manager, updates, { priority: JOB_PRIORITY.scheduled });
+      return states.length;
+    });
+  } while (settledCount === batchSize);
+};

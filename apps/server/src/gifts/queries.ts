@@ -1,0 +1,35 @@
+import { ApiError } from "@bothways/core/errors";
+import type { GiftRecord } from "@bothways/core/records";
+import { canViewGift } from "@bothways/core/rules/visibility";
+import { toGiftView } from "@bothways/core/views/gifts";
+import { GiftEntity } from "@bothways/db/entities/gifts";
+
+import type { UserContext } from "../context";
+import { findVisiblePage, type RecordCollection } from "../lib/visibleRecords";
+
+/** Includes withdrawn gifts, which `canViewGift` hides from everyone but their giver. */
+export const GIFTS: RecordCollection<GiftRecord, "createdAt"> = {
+  entity: GiftEntity,
+  authorColumn: "giverId",
+  timeColumn: "createdAt",
+  where: {},
+};
+
+export const getGift = async (context: UserContext, id: string) => {
+  const gift = await context.database.manager.findOneBy(GiftEntity, { id });
+  if (!gift || !canViewGift(context.viewer, gift)) throw new ApiError("notFound");
+  return toGiftView(gift, context);
+};
+
+export const listOpenedGifts = async (context: UserContext, { cursor }: { cursor?: string }) => {
+  const { records, nextCursor } = await findVisiblePage(context, GIFTS, {
+    cursor,
+    where: { status: "opened" },
+  });
+  return { items: records.map((gift) => toGiftView(gift, context)), nextCursor };
+};
+
+export const findStoredGift = async (context: UserContext, id: string) => {
+  const gift = await context.database.manager.findOneBy(GiftEntity, { id });
+  return gift && { authorId: gift.giverId, view: toGiftView(gift, context) };
+};

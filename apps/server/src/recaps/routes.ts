@@ -1,0 +1,7 @@
+import type { RouteHandlers } from "../http/handlers";
+import { getRecap, listRecaps } from "./service";
+
+export const recapHandlers = {
+  listRecaps: (context, { query }) => listRecaps(context, query.cursor),
+  getRecap: (context, { params }) => getRecap(context, params.weekStart),
+} satisfies Partial<RouteHandlers>;

@@ -1,0 +1,76 @@
+import { randomUUID } from "node:crypto";
+
+import { createReceipt } from "../standIns/receipts";
+import { createApiClient } from "./apiClient";
+
+/** A running server, in this process or another, whose mail can be read. */
+type ScenarioServer = {
+  url: string;
+  mailbox: { listMails: (to: string) => { code: string }[] | Promise<{ code: string }[]> };
+};
+
+type Profile = { email?: string; displayName?: string; timezone?: string };
+
+const MEMBERSHIP_EXPIRY = new Date("2099-01-01T00:00:00Z");
+
+/** Signs in by e-mail code, completes the profile and registers a push token. */
+export const signInUser = async (
+  server: ScenarioServer,
+  { email = `${randomUUID()}@example.com`, ...profile }: Profile = {},
+) => {
+  const anonymous = createApiClient(server.url);
+  await anonymous.callRoute("requestSignInEmail", { body: { email } });
+  const [mail] = await server.mailbox.listMails(email);
+  const { token, user } = await anonymous.callRoute("verifySignIn", {
+    body: { email, code: mail?.code },
+  });
+
+  const client = createApiClient(server.url, token);
+  const pushToken = `push-${randomUUID()}`;
+  await client.callRoute("updateMe", {
+    body: { displayName: "Alex", timezone: "UTC", pushToken, ...profile },
+  });
+  return { ...client, id: user.id, email, token, pushToken };
+};
+
+export type TestUser = Awaited<ReturnType<typeof signInUser>>;
+
+export const buyMembership = (user: TestUser, expiresAt = MEMBERSHIP_EXPIRY) =>
+  user.callRoute("confirmPurchase", { body: { receipt: createReceipt(expiresAt) } });
+
+export const pairUsers = async (inviter: TestUser, joiner: TestUser) => {
+  const { inviteCode } = await inviter.callRoute("createCouple");
+  return joiner.callRoute("joinCouple", { body: { code: inviteCode } });
+};
+
+/** Returns Alex, who invited and pays, and Sam, who joined. */
+export const createPairedCouple = async (
+  server: ScenarioServer,
+  { timezone = "UTC", membershipExpiresAt = MEMBERSHIP_EXPIRY } = {},
+) => {
+  const [alex, sam] = await Promise.all([
+    signInUser(server, { displayName: "Alex", timezone }),
+    signInUser(server, { displayName: "Sam", timezone }),
+  ]);
+  await pairUsers(alex, sam);
+  return { alex, sam, couple: await buyMembership(alex, membershipExpiresAt) };
+};
+
+export const createGoal = (owner: TestUser, fields = {}) =>
+  owner.callRoute("createGoal", {
+    body: { id: randomUUID(), title: "Read", weeklyTarget: 3, start: "today", ...fields },
+  });
+
+export const wrapGift = (giver: TestUser, fields = {}) =>
+  giver.callRoute("wrapGift", {
+    body: { id: randomUUID(), type: "note", text: "Dinner is on me", ...fields },
+  });
+
+/** Has `giver` wrap a gift, so that `owner`'s new goal is active at once. */
+export const createActiveGoal = async (owner: TestUser, giver: TestUser, fields = {}) => {
+  await wrapGift(giver);
+  return createGoal(owner, fields);
+};
+
+export const createCheckIn = (owner: TestUser, goal: { id: string }, fields = {}) =>
+  owner.callRoute("createCheckIn", { body: { id: randomUUID(), goalId: goal.id, ...fields } });

@@ -1,0 +1,86 @@
+import { once } from "node:events";
+import { mkdtemp, rm } from "node:fs/promises";
+import { createServer as createHttpServer } from "node:http";
+import type { AddressInfo } from "node:net";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
+
+import type { ServerDependencies, ServerSettings } from "@bothways/server/context";
+import { createServer } from "@bothways/server/createServer";
+import { startJobs } from "@bothways/server/jobs/startJobs";
+import { createLogger } from "@bothways/server/lib/logger";
+import { createSmtpMailer } from "@bothways/server/lib/mailer";
+import { createDirectoryStorage } from "@bothways/server/lib/storage";
+
+import { startMailbox } from "../standIns/mailbox";
+import { createPushRecorder } from "../standIns/pushRecorder";
+import { localPurchaseVerifier } from "../standIns/receipts";
+import { createTemporaryDatabase } from "./database";
+import { waitForDueJobs } from "./jobs";
+
+/** A Wednesday. Its week runs from 2027-01-11 to 2027-01-17. */
+export const DEFAULT_TEST_TIME = "2027-01-13T12:00:00.000Z";
+
+type TestServerOverrides = Partial<Omit<ServerDependencies, "settings">> & {
+  settings?: Partial<ServerSettings>;
+};
+
+/** Starts the real server, with its jobs, on a database and media directory of its own and a stopped clock. */
+export const startTestServer = async (overrides: TestServerOverrides = {}) => {
+  const database = await createTemporaryDatabase(process.env.TEST_TEMPLATE_DATABASE);
+  const mediaDirectory = await mkdtemp(join(tmpdir(), "bothways-media-"));
+  const mailbox = await startMailbox();
+  const pushRecorder = createPushRecorder();
+  const httpServer = createHttpServer().listen(0, "127.0.0.1");
+  await once(httpServer, "listening");
+  const url = `http://127.0.0.1:${(httpServer.address() as AddressInfo).port}`;
+  let now = new Date(DEFAULT_TEST_TIME);
+
+  const { app, context, close } = await createServer({
+    clock: { now: () => now },
+    logger: createLogger("error"),
+    mailer: createSmtpMailer({ url: mailbox.smtpUrl, from: "Bothways <hello@bothways.test>" }),
+    storage: createDirectoryStorage(mediaDirectory),
+    pushSender: pushRecorder,
+    purchaseVerifier: localPurchaseVerifier,
+    ...overrides,
+    settings: {
+      databaseUrl: database.url,
+      publicUrl: url,
+      secretKey: "secret key for tests",
+      ...overrides.settings,
+    },
+  });
+  httpServer.on("request", app);
+  const jobs = await startJobs(context);
+
+  return {
+    url,
+    context,
+    mailbox,
+    mediaDirectory,
+    /** Sets the clock and settles what has fallen due. */
+    setTime: async (time: string | Date) => {
+      await waitForDueJobs(context);
+      now = new Date(time);
+      await jobs.runDueWork();
+    },
+    /** Lists the notices sent to `pushToken`, newest first, once every due job has run. */
+    listNotices: async (pushToken: string) => {
+      await waitForDueJobs(context);
+      return pushRecorder.listNotices(pushToken);
+    },
+    close: async () => {
+      httpServer.close().closeAllConnections();
+      await jobs.stop();
+      await close();
+      await Promise.all([
+        mailbox.close(),
+        database.drop(),
+        rm(mediaDirectory, { recursive: true }),
+      ]);
+    },
+  };
+};
+
+export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
