@@ -52,7 +52,15 @@ export const instantSchema = z.iso
   .datetime({ offset: true, error: "Use a time like 2027-01-11T18:30:00Z.", abort: true })
   .refine((instant) => SUPPORTED_YEAR.test(instant), UNSUPPORTED_YEAR_MESSAGE);
 
-export const instantInputSchema = instantSchema.transform((instant) => new Date(instant));
+// Well inside the supported years, so that the instant's date is supported in every time zone.
+const EARLIEST_INPUT_YEAR = 2000;
+
+export const instantInputSchema = instantSchema
+  .transform((instant) => new Date(instant))
+  .refine(
+    (instant) => instant.getUTCFullYear() >= EARLIEST_INPUT_YEAR,
+    "That time is too long ago. Your phone's clock may be wrong.",
+  );
 
 export const timeOfDaySchema = z.iso.time({ precision: -1, error: "Use a time like 18:30." });
 

@@ -1,10 +1,11 @@
 import type { z } from "zod";
 
-import { ApiError } from "../errors";
+import { ApiError, ERRORS } from "../errors";
 
 /** Parses `value`, or throws `invalidInput` with the first message of each invalid field. */
 export const parseInput = <Schema extends z.ZodType>(schema: Schema, value: unknown) => {
-  const result = schema.safeParse(value);
+  // Zod's default messages are not fit to show, and apply wherever a schema declares none.
+  const result = schema.safeParse(value, { error: () => ERRORS.invalidInput.message });
   if (result.success) return result.data;
 
   const fields: Record<string, string> = {};

@@ -2,15 +2,21 @@ import { z } from "zod";
 
 const INVALID_MESSAGE = "Use a time zone like Europe/London.";
 
-// Constructing an Intl.DateTimeFormat is slow, and every check-in carries a zone. Lowercase keys
-// bound this cache, and those of @date-fns/tz, by the number of IANA names.
-const timezonesByLowercaseName = new Map<string, string>();
+// Every word is capitalised or in capitals: Asia/Kolkata, US/Eastern.
+const CONVENTIONAL_CASE = /^[A-Z]([a-z]+|[A-Z]*)([/_-][A-Z]([a-z]+|[A-Z]*))*$/;
 
-const resolveTimezone = (name: string) => {
+// Constructing an Intl.DateTimeFormat is slow, and every check-in carries a zone. Lowercase keys
+// bound this cache by the number of IANA names.
+const canonicalNamesByLowercaseName = new Map<string, string>();
+
+const findCanonicalName = (name: string) => {
+  const key = name.toLowerCase();
   try {
-    const resolved = new Intl.DateTimeFormat("en", { timeZone: name }).resolvedOptions().timeZone;
-    // ICU maps some current names to legacy aliases, such as Asia/Kolkata to Asia/Calcutta.
-    return resolved.toLowerCase() === name.toLowerCase() ? resolved : name;
+    const canonicalName =
+      canonicalNamesByLowercaseName.get(key) ??
+      new Intl.DateTimeFormat("en", { timeZone: name }).resolvedOptions().timeZone;
+    canonicalNamesByLowercaseName.set(key, canonicalName);
+    return canonicalName;
   } catch {
     return undefined;
   }
@@ -21,12 +27,13 @@ export const timezoneSchema = z
   .trim()
   .regex(/^[A-Za-z][\w+/-]{1,63}$/, INVALID_MESSAGE)
   .transform((name, context) => {
-    const key = name.toLowerCase();
-    const timezone = timezonesByLowercaseName.get(key) ?? resolveTimezone(name);
-    if (timezone === undefined) {
+    const canonicalName = findCanonicalName(name);
+    if (canonicalName === undefined) {
       context.addIssue(INVALID_MESSAGE);
       return z.NEVER;
     }
-    timezonesByLowercaseName.set(key, timezone);
-    return timezone;
+    // ICU maps some current names to legacy ones (Asia/Kolkata to Asia/Calcutta), so an alias is kept
+    // as sent. Other casings are not: @date-fns/tz caches a formatter for each distinct string.
+    const isAlias = canonicalName.toLowerCase() !== name.toLowerCase();
+    return isAlias && CONVENTIONAL_CASE.test(name) ? name : canonicalName;
   });
