@@ -1,21 +1,31 @@
 import { getWeekIndex, type LocalDate } from "../calendar/dates";
+import type { WeekRecord } from "../records";
 
-type StreakWeeks = {
-  metWeekStarts: LocalDate[];
-  /** Open and rest weeks: they do not extend a streak and do not break it. */
-  neutralWeekStarts: LocalDate[];
-};
+type StreakWeek = Pick<WeekRecord, "weekStart" | "status" | "isRest">;
 
-/** Returns the most met weeks in a row. A missed week, or one with no goal, breaks a streak. */
-export const getLongestStreak = ({ metWeekStarts, neutralWeekStarts }: StreakWeeks) => {
-  const metWeeks = new Set(metWeekStarts);
+const getWeekStarts = (weeks: StreakWeek[]) => new Set(weeks.map((week) => week.weekStart));
+
+/** Two goals can share a calendar week, which is met if either goal met it. */
+export const getMetWeekStarts = (weeks: StreakWeek[]) =>
+  getWeekStarts(weeks.filter((week) => week.status === "met"));
+
+/**
+ * Returns the most met weeks in a row. A missed week, or one with no goal, breaks a streak; an open
+ * week or a rest week neither extends nor breaks it.
+ */
+export const getLongestStreak = (weeks: StreakWeek[]) => {
+  const metWeekStarts = getMetWeekStarts(weeks);
+  const missedWeekStarts = getWeekStarts(
+    weeks.filter((week) => week.status === "missed" && !week.isRest),
+  );
   let longestStreak = 0;
   let streak = 0;
   let previousWeekStart: LocalDate | undefined;
 
-  for (const weekStart of [...new Set([...metWeekStarts, ...neutralWeekStarts])].toSorted()) {
+  for (const weekStart of [...getWeekStarts(weeks)].toSorted()) {
     if (previousWeekStart && getWeekIndex(previousWeekStart, weekStart) > 1) streak = 0;
-    if (metWeeks.has(weekStart)) streak += 1;
+    if (metWeekStarts.has(weekStart)) streak += 1;
+    else if (missedWeekStarts.has(weekStart)) streak = 0;
     longestStreak = Math.max(longestStreak, streak);
     previousWeekStart = weekStart;
   }

@@ -1,34 +1,25 @@
 import type { Story, StoryMonth } from "../contract/story";
 import type { CheckInRecord, WeekRecord } from "../records";
-import { getLongestStreak } from "../rules/streaks";
+import { getLongestStreak, getMetWeekStarts } from "../rules/streaks";
 
 export type StoryWeek = Pick<WeekRecord, "weekStart" | "status" | "isRest" | "count">;
 
-const listWeekStarts = (weeks: StoryWeek[]) => [...new Set(weeks.map((week) => week.weekStart))];
-
-const listMetWeekStarts = (weeks: StoryWeek[]) =>
-  listWeekStarts(weeks.filter((week) => week.status === "met"));
-
 export const toStoryView = (partners: { userId: string; weeks: StoryWeek[] }[]): Story => {
-  const [ownMetWeeks = [], partnerMetWeeks = []] = partners.map(({ weeks }) =>
-    listMetWeekStarts(weeks),
+  const weekStarts = partners.flatMap(({ weeks }) => weeks.map((week) => week.weekStart));
+  const [ownMetWeekStarts = [], partnerMetWeekStarts] = partners.map(({ weeks }) =>
+    getMetWeekStarts(weeks),
   );
-  const partnerMetWeekSet = new Set(partnerMetWeeks);
   return {
-    firstWeekStart: listWeekStarts(partners.flatMap(({ weeks }) => weeks)).toSorted()[0] ?? null,
-    bothMetWeekCount: ownMetWeeks.filter((weekStart) => partnerMetWeekSet.has(weekStart)).length,
-    partners: partners.map(({ userId, weeks }) => {
-      const metWeekStarts = listMetWeekStarts(weeks);
-      const neutralWeekStarts = listWeekStarts(
-        weeks.filter((week) => week.isRest || week.status === "open"),
-      );
-      return {
-        userId,
-        checkInCount: weeks.reduce((total, week) => total + week.count, 0),
-        metWeekCount: metWeekStarts.length,
-        longestStreakWeeks: getLongestStreak({ metWeekStarts, neutralWeekStarts }),
-      };
-    }),
+    firstWeekStart: weekStarts.toSorted()[0] ?? null,
+    bothMetWeekCount: [...ownMetWeekStarts].filter((weekStart) =>
+      partnerMetWeekStarts?.has(weekStart),
+    ).length,
+    partners: partners.map(({ userId, weeks }) => ({
+      userId,
+      checkInCount: weeks.reduce((total, week) => total + week.count, 0),
+      metWeekCount: getMetWeekStarts(weeks).size,
+      longestStreakWeeks: getLongestStreak(weeks),
+    })),
   };
 };
 
