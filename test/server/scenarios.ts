@@ -1,7 +1,9 @@
 import { randomUUID } from "node:crypto";
 
+import sharp from "sharp";
+
 import { createReceipt } from "../standIns/receipts";
-import { createApiClient } from "./apiClient";
+import { createApiClient, createUploadForm } from "./apiClient";
 
 /** A running server, in this process or another, whose mail can be read. */
 type ScenarioServer = {
@@ -74,3 +76,60 @@ export const createActiveGoal = async (owner: TestUser, giver: TestUser, fields 
 
 export const createCheckIn = (owner: TestUser, goal: { id: string }, fields = {}) =>
   owner.callRoute("createCheckIn", { body: { id: randomUUID(), goalId: goal.id, ...fields } });
+
+export const createCheckIns = (owner: TestUser, goal: { id: string }, count: number) =>
+  Promise.all(Array.from({ length: count }, () => createCheckIn(owner, goal)));
+
+export const deleteCheckIn = (owner: TestUser, { id }: { id: string }) =>
+  owner.callRoute("deleteCheckIn", { params: { id } });
+
+export const getCheckIn = (viewer: TestUser, { id }: { id: string }) =>
+  viewer.callRoute("getCheckIn", { params: { id } });
+
+export const getGoal = (viewer: TestUser, { id }: { id: string }) =>
+  viewer.callRoute("getGoal", { params: { id } });
+
+export const updateGoal = (owner: TestUser, { id }: { id: string }, changes: object) =>
+  owner.callRoute("updateGoal", { params: { id }, body: changes });
+
+export const endGoal = (owner: TestUser, { id }: { id: string }) =>
+  owner.callRoute("endGoal", { params: { id } });
+
+export const joinGoal = (joiner: TestUser, source: { id: string }, fields = {}) =>
+  joiner.callRoute("joinGoal", {
+    params: { id: source.id },
+    body: { id: randomUUID(), weeklyTarget: 2, start: "today", ...fields },
+  });
+
+export const markRestWeek = (owner: TestUser, { id }: { id: string }, weekIndex: number) =>
+  owner.callRoute("updateWeek", { params: { id, weekIndex }, body: { isRest: true } });
+
+export const getGift = (viewer: TestUser, { id }: { id: string }) =>
+  viewer.callRoute("getGift", { params: { id } });
+
+export const openGift = (receiver: TestUser, { id }: { id: string }) =>
+  receiver.callRoute("openGift", { params: { id } });
+
+export const startLiveSession = (owner: TestUser, goal: { id: string }, fields = {}) =>
+  owner.callRoute("startLiveSession", { body: { id: randomUUID(), goalId: goal.id, ...fields } });
+
+export const sendMessage = (sender: TestUser, recipient: { id: string }, fields = {}) =>
+  sender.callRoute("sendMessage", {
+    body: { id: randomUUID(), toId: recipient.id, kind: "nudge", ...fields },
+  });
+
+export const leaveCouple = async (user: TestUser) => {
+  const { me } = await user.callRoute("getHome");
+  await user.callRoute("leaveCouple", { body: { coupleId: me.coupleId } });
+};
+
+export const setTimezone = (user: TestUser, timezone: string) =>
+  user.callRoute("updateMe", { body: { timezone } });
+
+/** Uploads a small PNG and returns its media key. */
+export const uploadImage = async (user: TestUser) => {
+  const image = sharp({ create: { width: 8, height: 8, channels: 3, background: "teal" } });
+  const body = createUploadForm(await image.png().toBuffer(), "drawing.png");
+  const { mediaKey } = await user.callRoute("uploadMedia", { body });
+  return mediaKey;
+};
