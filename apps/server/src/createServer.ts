@@ -1,3 +1,4 @@
+import { SERVER_CONNECTION_OPTIONS } from "@bothways/db/connectionOptions";
 import { createDataSource } from "@bothways/db/dataSource";
 
 import type { ServerContext, ServerDependencies } from "./context";
@@ -11,6 +12,7 @@ export const createServer = async (dependencies: ServerDependencies) => {
   const database = await createDataSource({
     url: databaseUrl,
     poolSize: databasePoolSize,
+    connectionOptions: SERVER_CONNECTION_OPTIONS,
   }).initialize();
   const context: ServerContext = {
     ...dependencies,

@@ -1,6 +1,8 @@
 import { runMigrations as runJobQueueMigrations } from "graphile-worker";
+import type { ClientConfig } from "pg";
 import { DataSource } from "typeorm";
 
+import { SERVER_CONNECTION_OPTIONS } from "./connectionOptions";
 import {
   AppleAccountEntity,
   AppleNonceEntity,
@@ -18,14 +20,19 @@ import { MessageEntity } from "./entities/messages";
 import { RateLimitEntity } from "./entities/rateLimits";
 import { CreateSchema } from "./migrations/1799400000000-createSchema";
 
-const CONNECT_TIMEOUT_MS = 5000;
+// Each `add_jobs` call draws a value of this int4 sequence for each task name, and discards it if the
+// name is known. Without CYCLE, every write would fail once 2^31 values had been drawn.
+const CYCLE_TASK_IDS_SQL = "ALTER TABLE graphile_worker._private_tasks ALTER COLUMN id SET CYCLE";
 
-export const createDataSource = ({ url, poolSize }: { url: string; poolSize?: number }) =>
+type DataSourceSettings = { url: string; poolSize?: number; connectionOptions?: ClientConfig };
+
+export const createDataSource = ({ url, poolSize, connectionOptions }: DataSourceSettings) =>
   new DataSource({
     type: "postgres",
     url,
     poolSize,
-    connectTimeoutMS: CONNECT_TIMEOUT_MS,
+    connectTimeoutMS: SERVER_CONNECTION_OPTIONS.connectionTimeoutMillis,
+    extra: connectionOptions,
     installExtensions: false,
     synchronize: false,
     entities: [
@@ -54,8 +61,9 @@ export const migrateDatabase = async (url: string) => {
   const dataSource = await createDataSource({ url }).initialize();
   try {
     await dataSource.runMigrations();
+    await runJobQueueMigrations({ connectionString: url });
+    await dataSource.query(CYCLE_TASK_IDS_SQL);
   } finally {
     await dataSource.destroy();
   }
-  await runJobQueueMigrations({ connectionString: url });
 };

@@ -1,10 +1,12 @@
 import type { ChangeTopic } from "@bothways/core/contract/events";
+import { SERVER_CONNECTION_OPTIONS } from "@bothways/db/connectionOptions";
 import { Client } from "pg";
 import type { Logger } from "pino";
 import type { DataSource } from "typeorm";
 
 const CHANNEL_NAME = "bothways_changes";
 const RECONNECT_DELAY_MS = 1000;
+const HEARTBEAT_INTERVAL_MS = 5000;
 
 export type Change = {
   userIds: string[];
@@ -42,19 +44,31 @@ export const subscribeToChanges = async ({
 
   const logFailure = (error: unknown) => logger.warn({ err: error }, "LISTEN connection failed");
 
+  const handleFailure = (error: unknown) => {
+    logFailure(error);
+    return client.end();
+  };
+
   const connectClient = async () => {
-    client = new Client({ connectionString: databaseUrl, keepAlive: true });
+    client = new Client({ ...SERVER_CONNECTION_OPTIONS, connectionString: databaseUrl });
     client.on("error", logFailure);
     client.on("notification", ({ payload }) => payload && onChange(JSON.parse(payload)));
     client.once("end", () => {
       if (!isStopped)
         reconnectTimer = setTimeout(
-          () => connectClient().then(onReconnect, logFailure),
+          () => connectClient().then(onReconnect, handleFailure),
           RECONNECT_DELAY_MS,
         );
     });
     await client.connect();
     await client.query(`LISTEN ${CHANNEL_NAME}`);
+
+    // A connection that only listens cannot otherwise tell a quiet database from a lost one.
+    const heartbeatTimer = setInterval(
+      () => client.query("SELECT 1").catch(logFailure),
+      HEARTBEAT_INTERVAL_MS,
+    );
+    client.once("end", () => clearInterval(heartbeatTimer));
   };
 
   await connectClient();

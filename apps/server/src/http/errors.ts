@@ -4,9 +4,10 @@ import type { ErrorRequestHandler } from "express";
 // SQLSTATE unique, foreign key and exclusion violations, and deadlock: a concurrent write won.
 const WRITE_CONFLICT_CODE = /^(23505|23503|23P01|40P01)$/;
 
-// Socket errors, and the SQLSTATE classes for lost connections, exhausted resources and shutdown.
+// Socket errors; the SQLSTATE classes for lost connections, exhausted resources, and shutdown or
+// timeout; and the codes for an idle transaction, a demoted primary and a dropped database.
 const DATABASE_DOWN_CODE =
-  /^(ECONN\w+|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|E\w+UNREACH|08...|53...|57...)$/;
+  /^(ECONN\w+|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|E\w+UNREACH|08...|53...|57...|25P03|25006|3D000)$/;
 
 // pg and TypeORM give these connection failures no code.
 const DATABASE_DOWN_MESSAGE =

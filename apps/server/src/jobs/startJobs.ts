@@ -4,6 +4,7 @@ import type { ServerContext } from "../context";
 import { settleDueCouples } from "../couples/settlement";
 import { sweepUnattachedMedia } from "../media/attachments";
 import { releaseHeldNotices } from "../notices/heldNotices";
+import { unlockAbandonedJobs } from "./jobTimeout";
 import { purgeExpiredRows } from "./purgeExpiredRows";
 import { startWorkers } from "./workers";
 
@@ -47,13 +48,14 @@ const runDueWork = async (context: ServerContext) => {
 export const startJobs = async (context: ServerContext) => {
   const stopWorkers = await startWorkers(context);
   const dueWork = scheduleTask(context, runDueWork, DUE_WORK_INTERVAL_MS);
+  const unlock = scheduleTask(context, unlockAbandonedJobs, DUE_WORK_INTERVAL_MS);
   const purge = scheduleTask(context, purgeExpiredRows, millisecondsInHour);
 
   return {
     /** Handles everything that is due by `context.clock`, without waiting for the timer. */
     runDueWork: dueWork.runTask,
     stop: async () => {
-      await Promise.all([dueWork.stop(), purge.stop(), stopWorkers()]);
+      await Promise.all([dueWork.stop(), unlock.stop(), purge.stop(), stopWorkers()]);
     },
   };
 };

@@ -1,11 +1,13 @@
-import { Logger, run, type Task } from "graphile-worker";
+import type { Task } from "graphile-worker";
 
 import { revokeAppleToken } from "../auth/appleSignIn";
 import type { ServerContext } from "../context";
 import { publishChanges } from "../events/channel";
 import { deleteMediaFiles } from "../media/files";
 import { sendNotice } from "../notices/service";
+import { runWithJobTimeout } from "./jobTimeout";
 import type { JobPayloads } from "./queue";
+import { startRunner } from "./runner";
 
 type JobHandler<Name extends keyof JobPayloads> = (
   payload: JobPayloads[Name],
@@ -14,12 +16,12 @@ type JobHandler<Name extends keyof JobPayloads> = (
 
 /** Starts this process's job workers. Returns a function that stops them after their current jobs. */
 export const startWorkers = async (context: ServerContext) => {
-  const { database, logger, settings, storage } = context;
+  const { database, logger, storage } = context;
 
   const defineTask = <Name extends keyof JobPayloads>(name: Name, handle: JobHandler<Name>) => {
     const task: Task = async (payload, { job }) => {
       try {
-        await handle(payload as JobPayloads[Name], job.id);
+        await runWithJobTimeout(() => handle(payload as JobPayloads[Name], job.id));
       } catch (error) {
         logger.error({ err: error, job: name, attempt: job.attempts }, "job failed");
         // The queue stores and logs the message of what is thrown, so it must not be the original.
@@ -29,28 +31,14 @@ export const startWorkers = async (context: ServerContext) => {
     return { [name]: task };
   };
 
-  const runnerOptions = {
-    connectionString: settings.databaseUrl,
-    noHandleSignals: true,
-    parsedCronItems: [],
-    logger: new Logger(
-      () => (level, message) =>
-        logger.debug({ source: "graphile-worker", severity: level }, message),
-    ),
-  };
-
   // Live updates have their own workers, so a slow push service or media store cannot delay them.
-  const runners = await Promise.all([
-    run({
-      ...runnerOptions,
+  const runners = [
+    startRunner(context, {
       concurrency: 2,
-      maxPoolSize: 3,
       taskList: defineTask("publishChanges", ({ changes }) => publishChanges(database, changes)),
     }),
-    run({
-      ...runnerOptions,
+    startRunner(context, {
       concurrency: 8,
-      maxPoolSize: 3,
       taskList: {
         ...defineTask("sendNotice", (payload, deliveryId) =>
           sendNotice(context, { ...payload, deliveryId }),
@@ -61,7 +49,7 @@ export const startWorkers = async (context: ServerContext) => {
         ),
       },
     }),
-  ]);
+  ];
 
   return async () => {
     await Promise.all(runners.map((runner) => runner.stop()));

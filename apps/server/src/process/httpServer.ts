@@ -1,6 +1,7 @@
 import { once } from "node:events";
 import { createServer, type RequestListener } from "node:http";
 
+import type { ServerContext } from "../context";
 import { ConfigurationError } from "./runProgram";
 
 // Longer than the 60 seconds for which common reverse proxies keep an idle connection, so that the
@@ -9,7 +10,7 @@ const KEEP_ALIVE_TIMEOUT_MS = 75_000;
 const DRAIN_INTERVAL_MS = 50;
 
 export const startHttpServer = async (
-  app: RequestListener,
+  { app, context }: { app: RequestListener; context: ServerContext },
   { host, port }: { host: string; port: number },
 ) => {
   const server = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, app);
@@ -24,8 +25,12 @@ export const startHttpServer = async (
       server.prependListener("request", (_request, response) =>
         response.setHeader("Connection", "close"),
       );
-      // `close` ends only the connections that are idle when it is called.
-      const drainTimer = setInterval(() => server.closeIdleConnections(), DRAIN_INTERVAL_MS);
+      // `close` ends only the connections that are idle when it is called, and an event stream never
+      // becomes idle. Phones reconnect, to another process if there is one.
+      const drainTimer = setInterval(() => {
+        context.eventHub.endAllStreams();
+        server.closeIdleConnections();
+      }, DRAIN_INTERVAL_MS);
       await once(server.close(), "close");
       clearInterval(drainTimer);
     },

@@ -43,16 +43,13 @@ export const startProcess = async (
 ) => {
   const { logger, settings } = dependencies;
   await assertDatabaseReady(settings.databaseUrl);
-  const { app, context, close } = await createServer(dependencies);
-  const httpServer = role === "jobs" ? undefined : await startHttpServer(app, { host, port });
-  const jobs = role === "api" ? undefined : await startJobs(context);
+  const server = await createServer(dependencies);
+  const httpServer = role === "jobs" ? undefined : await startHttpServer(server, { host, port });
+  const jobs = role === "api" ? undefined : await startJobs(server.context);
 
   handleStopSignals(logger, async () => {
-    const stopped = Promise.all([httpServer?.stop(), jobs?.stop()]);
-    // Event streams never finish. Phones reconnect, to another process if there is one.
-    context.eventHub.endAllStreams();
-    await stopped;
-    await close();
+    await Promise.all([httpServer?.stop(), jobs?.stop()]);
+    await server.close();
   });
 
   logMissingServices(dependencies);
