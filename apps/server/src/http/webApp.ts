@@ -1,5 +1,9 @@
+import compression from "compression";
 import { Router, static as serveStatic } from "express";
 import helmet from "helmet";
+
+// Expo puts a hash of the content in the name of every file under these paths.
+const HASHED_FILE_PATHS = ["/_expo/static/*path", "/assets/*path"];
 
 /** Serves the web build. A page load of any unknown path gets `index.html`, where the app routes it. */
 export const createWebAppRouter = (webDirectory: string) =>
@@ -15,6 +19,8 @@ export const createWebAppRouter = (webDirectory: string) =>
         },
       }),
     )
+    .use(compression())
+    .get(HASHED_FILE_PATHS, serveStatic(webDirectory, { maxAge: "1y", immutable: true }))
     .use(serveStatic(webDirectory))
     .get("/{*path}", (request, response, next) => {
       if (request.accepts("json", "html") === "html")
