@@ -75,7 +75,7 @@ export const createDeployment = async (sharedVariables: Variables = {}) => {
     await close();
     throw new Error(`The migration failed:\n${migration.output}`);
   }
-  return { database, directory, mediaDirectory, runCli, startServer, close };
+  return { database, directory, mediaDirectory, mailbox, runCli, startServer, close };
 };
 
 export type Deployment = Awaited<ReturnType<typeof createDeployment>>;
