@@ -1,3 +1,5 @@
+import { once } from "node:events";
+
 import { runCommand } from "./lib/command";
 import { readEnvironment } from "./lib/environment";
 import { openListener } from "./lib/listener";
@@ -19,4 +21,5 @@ await runCommand(async (addCleanup) => {
 
   listener.setHandler(createControlledApi(backend));
   console.log(`The Bothways API is running at ${listener.url}`);
+  await once(listener.server, "close");
 });

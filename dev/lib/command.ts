@@ -6,8 +6,8 @@ export type AddCleanup = (cleanup: Cleanup) => void;
 
 const SHUTDOWN_TIMEOUT_MS = 5000;
 
-/** Runs `start`. A signal or a failure then runs the cleanups that it added, in reverse order, and exits. */
-export const runCommand = async (start: (addCleanup: AddCleanup) => Promise<void>) => {
+/** Runs `command` until it ends, fails or a signal arrives; then runs its cleanups, in reverse order, and exits. */
+export const runCommand = async (command: (addCleanup: AddCleanup) => Promise<void>) => {
   const cleanups: Cleanup[] = [];
   let isStopping = false;
 
@@ -23,7 +23,8 @@ export const runCommand = async (start: (addCleanup: AddCleanup) => Promise<void
   for (const signal of ["SIGINT", "SIGTERM", "SIGHUP"]) process.on(signal, () => stopCommand(0));
 
   try {
-    await start((cleanup) => cleanups.push(cleanup));
+    await command((cleanup) => cleanups.push(cleanup));
+    await stopCommand(0);
   } catch (error) {
     if (!isStopping) console.error(error instanceof SetupError ? `\n${error.message}\n` : error);
     await stopCommand(1);

@@ -16,6 +16,7 @@ const environmentSchema = z.object({
     .optional(),
   MEDIA_DIR: directorySchema.default(join(DEV_DIRECTORY, "../.data/media")),
   WEB_DIR: directorySchema.optional(),
+  LAN_ADDRESS: z.ipv4().optional(),
 });
 
 export const readEnvironment = () => {
@@ -26,5 +27,14 @@ export const readEnvironment = () => {
     databaseUrl: getDatabaseUrl(),
     mediaDirectory: data.MEDIA_DIR,
     webDirectory: data.WEB_DIR,
+    lanAddress: data.LAN_ADDRESS,
   };
 };
+
+export type Environment = ReturnType<typeof readEnvironment>;
+
+const PORT_OFFSETS = { firstPhone: 1, secondPhone: 2, expo: 3, lanApi: 4 };
+
+/** Services follow `PORT`, so that a phone keeps its origin, and so its storage, across restarts. 0 stays 0. */
+export const getServicePort = ({ port }: Environment, service: keyof typeof PORT_OFFSETS) =>
+  port === 0 ? 0 : port + PORT_OFFSETS[service];

@@ -39,3 +39,10 @@ export const openListener = async ({
     close: () => server.close().closeAllConnections(),
   };
 };
+
+/** Checks a port that another process will bind. Returns it, or a free one if `port` is 0. */
+export const checkPortIsFree = async (port: number) => {
+  const listener = await openListener({ port });
+  listener.close();
+  return listener.port;
+};

@@ -1,12 +1,12 @@
 import { changeEventSchema } from "@bothways/core/contract/events";
 import { UserEntity } from "@bothways/db/entities/accounts";
+import type { AppleClient } from "@bothways/server/auth/appleClient";
 import type { ServerContext, ServerSettings } from "@bothways/server/context";
 import { createServer } from "@bothways/server/createServer";
 import { publishChanges } from "@bothways/server/events/channel";
 import { createLogger } from "@bothways/server/lib/logger";
 import { createSmtpMailer } from "@bothways/server/lib/mailer";
 import { createDirectoryStorage } from "@bothways/server/lib/storage";
-import { startMailbox } from "@bothways/test/standIns/mailbox";
 import { createPushRecorder } from "@bothways/test/standIns/pushRecorder";
 import { localPurchaseVerifier } from "@bothways/test/standIns/receipts";
 
@@ -14,8 +14,12 @@ import type { PurchaseOutcome } from "../controlSchemas";
 import { createMovableClock } from "./clock";
 import { prepareDatabase } from "./database";
 import { startJobRunner } from "./jobRunner";
+import { startClearableMailbox } from "./mailbox";
 
-export type BackendOptions = Omit<ServerSettings, "secretKey"> & { mediaDirectory: string };
+type BackendOptions = Omit<ServerSettings, "secretKey"> & {
+  mediaDirectory: string;
+  appleClient?: AppleClient;
+};
 
 /** Makes every open app refetch, which also gives it the server's time. */
 const refreshOpenApps = async ({ database }: ServerContext) => {
@@ -28,10 +32,14 @@ const refreshOpenApps = async ({ database }: ServerContext) => {
 };
 
 /** Starts the real server and its jobs with the development stand-ins. It binds no HTTP port. */
-export const startBackend = async ({ mediaDirectory, ...settings }: BackendOptions) => {
+export const startBackend = async ({
+  mediaDirectory,
+  appleClient,
+  ...settings
+}: BackendOptions) => {
   await prepareDatabase(settings.databaseUrl);
   const clock = createMovableClock();
-  const mailbox = await startMailbox();
+  const mailbox = await startClearableMailbox();
   const pushRecorder = createPushRecorder();
   const purchases: { outcome: PurchaseOutcome } = { outcome: "purchased" };
 
@@ -43,6 +51,7 @@ export const startBackend = async ({ mediaDirectory, ...settings }: BackendOptio
     storage: createDirectoryStorage(mediaDirectory),
     pushSender: pushRecorder,
     purchaseVerifier: localPurchaseVerifier,
+    appleClient,
   });
   await clock.loadOffset(context.database);
   const jobRunner = await startJobRunner(context);

@@ -3,6 +3,7 @@ import { handleError } from "@bothways/server/http/errors";
 import { createRequestLog } from "@bothways/server/http/requestLog";
 import { waitForDueJobs } from "@bothways/test/server/jobs";
 import { createReceipt } from "@bothways/test/standIns/receipts";
+import cors from "cors";
 import express, { json, Router } from "express";
 import { z } from "zod";
 
@@ -46,17 +47,17 @@ const createControlRouter = ({ context, mailbox, purchases, pushRecorder, setTim
       response.sendStatus(204);
     });
 
-/** Returns the API with the development controls, and any `extraControls`, mounted beside it. */
-export const createControlledApi = (backend: Backend, ...extraControls: Router[]) =>
+/** Returns the API with the development controls mounted beside it. */
+export const createControlledApi = (backend: Backend) =>
   express()
     .disable("x-powered-by")
     .disable("etag")
     .use(
       CONTROLS_PATH,
       createRequestLog(backend.context.logger),
+      cors({ origin: backend.context.settings.allowedOrigins ?? [] }),
       json(),
       createControlRouter(backend),
-      ...extraControls,
       handleError,
     )
     .use(backend.api);

@@ -1,0 +1,38 @@
+import { type Ref, useState } from "react";
+
+import { Logo } from "./logo";
+
+const BuildingScreen = () => (
+  <div
+    role="status"
+    className="bg-background absolute inset-0 flex flex-col items-center justify-center gap-1 px-10 text-center"
+  >
+    <span className="mb-5 text-5xl motion-safe:animate-pulse">
+      <Logo />
+    </span>
+    <p className="text-lg font-semibold">Building the app</p>
+    <p className="text-muted-foreground">
+      The first time takes a minute or two. Your terminal shows the progress.
+    </p>
+  </div>
+);
+
+type PhoneFrameProps = { title: string; initialUrl: string; ref: Ref<HTMLIFrameElement> };
+
+export const PhoneFrame = ({ title, initialUrl, ref }: PhoneFrameProps) => {
+  const [src] = useState(initialUrl);
+  const [hasLoaded, setHasLoaded] = useState(false);
+  return (
+    <div className="border-primary bg-background dark:border-muted relative box-content w-[calc(390px*var(--phone-scale))] shrink-0 overflow-hidden rounded-[36px] border-6 pt-4 pb-2">
+      <iframe
+        ref={ref}
+        title={title}
+        src={src}
+        allow="camera; clipboard-read; clipboard-write"
+        onLoad={() => setHasLoaded(true)}
+        className="size-[calc(100%/var(--phone-scale))] origin-top-left scale-(--phone-scale)"
+      />
+      {!hasLoaded && <BuildingScreen />}
+    </div>
+  );
+};
