@@ -133,3 +133,10 @@ export const uploadImage = async (user: TestUser) => {
   const { mediaKey } = await user.callRoute("uploadMedia", { body });
   return mediaKey;
 };
+
+/** `createPairedCouple`, in which Alex has an active `goal` that holds Sam's `gift`. */
+export const createCoupleWithGoal = async (server: ScenarioServer, goalFields = {}) => {
+  const { alex, sam, couple } = await createPairedCouple(server);
+  const gift = await wrapGift(sam);
+  return { alex, sam, couple, gift, goal: await createGoal(alex, goalFields) };
+};

@@ -1,4 +1,4 @@
-import { ApiError } from "@bothways/core/errors";
+import { ApiError, type ErrorCode } from "@bothways/core/errors";
 import type { CoupleState } from "@bothways/core/rules/coupleState";
 import { assertInviteUsable, pairMembers } from "@bothways/core/rules/pairing";
 import { settleCouple } from "@bothways/core/rules/settle";
@@ -12,6 +12,8 @@ import type { UserContext } from "../context";
 import { refreshMembership } from "../membership/service";
 import { beginSettledUpdate, saveUpdates } from "./settlement";
 import { lockUnpairedUser } from "./transaction";
+
+const WRONG_CODE_ERRORS: ErrorCode[] = ["inviteUnknown", "inviteExpired", "coupleFull"];
 
 type JoinerRecords = Omit<CoupleState, "couple">;
 
@@ -70,15 +72,25 @@ const joinByCode = (context: UserContext, inviteCode: string) =>
     return toCoupleView(update, context);
   });
 
+const isWrongCodeError = (error: unknown) =>
+  error instanceof ApiError && WRONG_CODE_ERRORS.includes(error.code);
+
 export const joinCouple = async (
   context: UserContext,
   { code, ip }: { code: string; ip: string },
 ) => {
   const { wrongInviteCodesPerUser, wrongInviteCodesPerIp } = context.rateLimits;
+  const refundAttempt = async () => {
+    await wrongInviteCodesPerUser.refund(context.viewer.id);
+    await wrongInviteCodesPerIp.refund(ip);
+  };
+
   await wrongInviteCodesPerUser.consume(context.viewer.id);
   await wrongInviteCodesPerIp.consume(ip);
-  const couple = await joinByCode(context, code);
-  await wrongInviteCodesPerUser.refund(context.viewer.id);
-  await wrongInviteCodesPerIp.refund(ip);
+  const couple = await joinByCode(context, code).catch(async (error: unknown) => {
+    if (!isWrongCodeError(error)) await refundAttempt();
+    throw error;
+  });
+  await refundAttempt();
   return couple;
 };

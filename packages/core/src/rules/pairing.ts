@@ -56,6 +56,7 @@ export const removeMember = (update: CoupleUpdate, leaver: UserRecord) => {
   for (const goal of update.goals) {
     if (goal.ownerId === leaver.id) endGoalEarly(update, goal, "leftCouple");
     goal.coupleId = null;
+    goal.joinedFromGoalId = null;
     goal.isGiftRequested = false;
   }
   for (const session of update.liveSessions) {
