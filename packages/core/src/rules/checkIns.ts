@@ -19,7 +19,11 @@ export const addCheckIn = (
   const week = requireCheckInWeek(goal, { at, localDate });
 
   Object.assign(week, adjustWeekCount(week, localDate, 1));
-  if (week.status === "met" && goal.abandonReason === "noWeekMet") completeGoal(update, goal);
+  if (week.status === "met" && goal.status === "abandoned") {
+    // Settlement closes only the weeks of active goals.
+    week.closedAt ??= goal.endedAt;
+    if (goal.abandonReason === "noWeekMet") completeGoal(update, goal);
+  }
 
   const { id: coupleId, pairedAt } = update.couple;
   const isShared = goal.coupleId === coupleId && pairedAt !== null && capturedAt >= pairedAt;
