@@ -9,12 +9,25 @@ type RequestParts = {
   params?: Record<string, unknown>;
   query?: Record<string, string>;
   body?: unknown;
+  headers?: Record<string, string>;
+};
+
+const readBody = async (response: Response) => {
+  const contentType = response.headers.get("Content-Type") ?? "";
+  // An event stream never ends. `openEventStream` reads one.
+  if (contentType.includes("event-stream")) return response.body?.cancel();
+  const text = await response.text();
+  return contentType.includes("json") ? JSON.parse(text) : text;
 };
 
 /** A client that sends any value, valid or not, to a route of the contract. */
 export const createApiClient = (baseUrl: string, token?: string) => {
-  const sendRequest = async (name: RouteName, { params, query, body }: RequestParts = {}) => {
-    const isJson = body !== undefined && !(body instanceof FormData);
+  const sendRequest = async (
+    name: RouteName,
+    { params, query, body, headers }: RequestParts = {},
+  ) => {
+    const isForm = body instanceof FormData || body instanceof URLSearchParams;
+    const isJson = body !== undefined && !isForm;
     const response = await fetch(
       `${baseUrl}${buildRoutePath(name, params)}?${new URLSearchParams(query)}`,
       {
@@ -22,18 +35,13 @@ export const createApiClient = (baseUrl: string, token?: string) => {
         headers: {
           ...(token && { Authorization: `Bearer ${token}` }),
           ...(isJson && { "Content-Type": "application/json" }),
+          ...headers,
         },
-        body: isJson ? JSON.stringify(body) : body,
+        body: isForm ? body : JSON.stringify(body),
         redirect: "manual",
       },
     );
-    const text = await response.text();
-    const hasJsonBody = response.headers.get("Content-Type")?.includes("json");
-    return {
-      status: response.status,
-      headers: response.headers,
-      body: hasJsonBody ? JSON.parse(text) : text,
-    };
+    return { status: response.status, headers: response.headers, body: await readBody(response) };
   };
 
   /** `sendRequest` for a call that must succeed: returns the body, or throws. */

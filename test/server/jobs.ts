@@ -9,3 +9,12 @@ const DUE_JOB_SQL = `SELECT FROM graphile_worker.jobs WHERE locked_at IS NOT NUL
 export const waitForDueJobs = async ({ database }: ServerContext) => {
   while ((await database.query(DUE_JOB_SQL)).length > 0) await delay(POLL_INTERVAL_MS);
 };
+
+/** Runs every job that is waiting for a retry, without waiting for its back-off. */
+export const retryFailedJobs = async (context: ServerContext) => {
+  await waitForDueJobs(context);
+  await context.database.query(
+    `SELECT FROM graphile_worker.reschedule_jobs(ARRAY(SELECT id FROM graphile_worker.jobs), run_at => now())`,
+  );
+  await waitForDueJobs(context);
+};

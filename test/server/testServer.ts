@@ -25,18 +25,36 @@ type TestServerOverrides = Partial<Omit<ServerDependencies, "settings">> & {
   settings?: Partial<ServerSettings>;
 };
 
+/** Starts the API and its jobs on a free port. `getDependencies` receives the API's URL. */
+const startInstance = async (getDependencies: (url: string) => ServerDependencies) => {
+  const httpServer = createHttpServer().listen(0, "127.0.0.1");
+  await once(httpServer, "listening");
+  const url = `http://127.0.0.1:${(httpServer.address() as AddressInfo).port}`;
+  const { app, context, close } = await createServer(getDependencies(url));
+  httpServer.on("request", app);
+  const jobs = await startJobs(context);
+
+  return {
+    url,
+    context,
+    runDueWork: jobs.runDueWork,
+    close: async () => {
+      httpServer.close().closeAllConnections();
+      await jobs.stop();
+      await close();
+    },
+  };
+};
+
 /** Starts the real server, with its jobs, on a database and media directory of its own and a stopped clock. */
 export const startTestServer = async (overrides: TestServerOverrides = {}) => {
   const database = await createTemporaryDatabase(process.env.TEST_TEMPLATE_DATABASE);
   const mediaDirectory = await mkdtemp(join(tmpdir(), "bothways-media-"));
   const mailbox = await startMailbox();
   const pushRecorder = createPushRecorder();
-  const httpServer = createHttpServer().listen(0, "127.0.0.1");
-  await once(httpServer, "listening");
-  const url = `http://127.0.0.1:${(httpServer.address() as AddressInfo).port}`;
   let now = new Date(DEFAULT_TEST_TIME);
 
-  const { app, context, close } = await createServer({
+  const getDependencies = (publicUrl: string): ServerDependencies => ({
     clock: { now: () => now },
     logger: createLogger("error"),
     mailer: createSmtpMailer({ url: mailbox.smtpUrl, from: "Bothways <hello@bothways.test>" }),
@@ -46,24 +64,31 @@ export const startTestServer = async (overrides: TestServerOverrides = {}) => {
     ...overrides,
     settings: {
       databaseUrl: database.url,
-      publicUrl: url,
+      publicUrl,
       secretKey: "secret key for tests",
       ...overrides.settings,
     },
   });
-  httpServer.on("request", app);
-  const jobs = await startJobs(context);
+  const primary = await startInstance(getDependencies);
+  const instances = [primary];
+  const { url, context } = primary;
 
   return {
     url,
     context,
     mailbox,
     mediaDirectory,
-    /** Sets the clock and settles what has fallen due. */
+    /** Starts another server on the same database, media directory, clock and stand-ins. */
+    startReplica: async () => {
+      const replica = await startInstance(getDependencies);
+      instances.push(replica);
+      return { url: replica.url, mailbox };
+    },
+    /** Sets the clock and settles what has fallen due, on every server at once. */
     setTime: async (time: string | Date) => {
       await waitForDueJobs(context);
       now = new Date(time);
-      await jobs.runDueWork();
+      await Promise.all(instances.map((instance) => instance.runDueWork()));
     },
     /** Lists the notices sent to `pushToken`, newest first, once every due job has run. */
     listNotices: async (pushToken: string) => {
@@ -71,9 +96,7 @@ export const startTestServer = async (overrides: TestServerOverrides = {}) => {
       return pushRecorder.listNotices(pushToken);
     },
     close: async () => {
-      httpServer.close().closeAllConnections();
-      await jobs.stop();
-      await close();
+      await Promise.all(instances.map((instance) => instance.close()));
       await Promise.all([
         mailbox.close(),
         database.drop(),
