@@ -2,7 +2,8 @@ import { randomUUID } from "node:crypto";
 import { once } from "node:events";
 import type { AddressInfo } from "node:net";
 
-import { html, renderPage } from "@bothways/server/lib/html";
+import { html } from "@bothways/server/lib/html";
+import { renderPage } from "@bothways/server/lib/htmlPage";
 import express, { type RequestHandler } from "express";
 import { exportJWK, exportPKCS8, generateKeyPair, type JWTPayload, jwtVerify, SignJWT } from "jose";
 
@@ -84,10 +85,10 @@ export const startAppleIssuer = async () => {
     const { sub, email, name } = PAGE_ACCOUNT;
     const grant = await authorizeUser({ sub, email, email_verified: "true", nonce }, redirectUri);
     const user = JSON.stringify({ name, email });
-    const content = html`<p class="muted">A local stand-in. It signs in as ${email}.</p>
-      ${renderPostForm(redirectUri, "Continue", { state, ...grant, user })}
-      ${renderPostForm(redirectUri, "Cancel", { state, error: "user_cancelled_authorize" })}`;
-    response.send(renderPage({ title: "Sign in with Apple", content }));
+    const description = `A local stand-in. It signs in as ${email}.`;
+    const content = html`${renderPostForm(redirectUri, "Continue", { state, ...grant, user })}
+    ${renderPostForm(redirectUri, "Cancel", { state, error: "user_cancelled_authorize" })}`;
+    response.send(renderPage({ title: "Sign in with Apple", description, content }));
   });
 
   app.post("/auth/token", authenticateClient, async ({ body }, response) => {

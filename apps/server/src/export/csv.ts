@@ -1,7 +1,7 @@
 import { getTimeAtOffset } from "@bothways/core/calendar/dates";
 import { stringify } from "csv-stringify/sync";
 
-import { type ExportData, getAuthorName } from "./records";
+import { type ExportData, getAuthor } from "./records";
 
 const COLUMNS = ["Date", "Time", "Name", "Goal", "Week", "Note", "Photo", "UTC time"];
 
@@ -11,7 +11,7 @@ export const renderCheckInsCsv = (data: ExportData) =>
     data.checkIns.map((checkIn) => [
       checkIn.localDate,
       getTimeAtOffset(new Date(checkIn.at), checkIn.utcOffsetMinutes),
-      getAuthorName(data, checkIn.userId),
+      getAuthor(data, checkIn.userId).name,
       checkIn.goalTitle,
       checkIn.weekIndex + 1,
       checkIn.note,

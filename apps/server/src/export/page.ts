@@ -1,11 +1,14 @@
 import { getTimeAtOffset } from "@bothways/core/calendar/dates";
+import { getLocalDate } from "@bothways/core/calendar/zones";
 import type { MessageKind } from "@bothways/core/contract/messages";
+import { splitGraphemes } from "@bothways/core/text/graphemes";
 import { formatCount, formatGoalTitle } from "@bothways/core/text/phrases";
 import { format } from "date-fns/format";
 import { parseISO } from "date-fns/parseISO";
 
-import { html, renderPage } from "../lib/html";
-import { type ExportData, getAuthorName } from "./records";
+import { html } from "../lib/html";
+import { renderPage } from "../lib/htmlPage";
+import { type ExportData, getAuthor } from "./records";
 
 type Entry = {
   authorId: string;
@@ -23,6 +26,50 @@ const MESSAGE_TITLES: Record<MessageKind, string> = {
   hintRequest: "Asked for a hint",
   hintAnswer: "Hint",
 };
+
+const STYLE = html`<style>
+  nav {
+    display: grid;
+    grid-template-columns: 1fr 1fr;
+    column-gap: 8px;
+  }
+  h2 {
+    margin: 40px 0 8px;
+    font-size: 18px;
+    font-weight: 600;
+  }
+  h3 {
+    font-size: 16px;
+    font-weight: 600;
+  }
+  article {
+    display: grid;
+    grid-template-columns: 32px minmax(0, 1fr);
+    gap: 12px;
+    padding: 16px 0;
+    border-top: 1px solid var(--border);
+    break-inside: avoid;
+  }
+  img {
+    display: block;
+    max-width: 100%;
+    max-height: 360px;
+    margin-top: 8px;
+    border-radius: 8px;
+    background: #fff;
+  }
+  .avatar {
+    height: 32px;
+    border-radius: 50%;
+    font-size: 14px;
+    font-weight: 600;
+    line-height: 32px;
+    text-align: center;
+  }
+  .user-text {
+    white-space: pre-wrap;
+  }
+</style>`;
 
 const formatDate = (date: string) => format(parseISO(date), "d MMMM yyyy");
 
@@ -61,13 +108,19 @@ const listSections = ({
   })),
 });
 
-const renderEntry = (data: ExportData, { authorId, title, caption, text, imagePath }: Entry) =>
-  html`<article>
-    <strong dir="auto">${title}</strong>
-    <p class="muted"><bdi>${getAuthorName(data, authorId)}</bdi> · ${caption}</p>
-    ${text && html`<p class="user-text" dir="auto">${text}</p>`}
-    ${imagePath && html`<a href="${imagePath}"><img src="${imagePath}" alt="${title}" loading="lazy" /></a>`}
+const renderEntry = (data: ExportData, { authorId, title, caption, text, imagePath }: Entry) => {
+  const { name, hue } = getAuthor(data, authorId);
+  const [initial] = splitGraphemes(name);
+  return html`<article>
+    <div class="avatar" style="background: var(--${hue})" aria-hidden="true">${initial}</div>
+    <div>
+      <h3 dir="auto">${title}</h3>
+      <small class="muted"><bdi>${name}</bdi> · ${caption}</small>
+      ${text && html`<p class="user-text" dir="auto">${text}</p>`}
+      ${imagePath && html`<a href="${imagePath}"><img src="${imagePath}" alt="${title}" loading="lazy" /></a>`}
+    </div>
   </article>`;
+};
 
 /** Renders the page that browses the archive offline. */
 export const renderExportPage = (data: ExportData) => {
@@ -82,6 +135,8 @@ export const renderExportPage = (data: ExportData) => {
   );
   return renderPage({
     title: "Your Bothways story",
+    description: `Saved on ${formatDate(getLocalDate(new Date(data.exportedAt), data.me.timezone))}`,
+    style: STYLE,
     content: html`<nav>${links}</nav>
       ${bodies}`,
   });

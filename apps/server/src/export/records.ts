@@ -14,7 +14,7 @@ import { GOALS, loadGoalWeeks } from "../goals/queries";
 import { findVisibleRecords } from "../lib/visibleRecords";
 import { MESSAGES } from "../messages/queries";
 
-type ExportImage = { mediaKey: string; path: string; byteSize: number };
+export type ExportImage = { mediaKey: string; path: string; byteSize: number };
 
 /**
  * Returns a context whose views carry paths inside the archive in place of signed URLs. `images` fills
@@ -75,5 +75,7 @@ export const loadExport = async (context: UserContext) => {
 
 export type ExportData = Awaited<ReturnType<typeof loadExport>>["data"];
 
-export const getAuthorName = ({ me, partner }: ExportData, userId: string) =>
-  (userId === me.id ? me.displayName : partner?.displayName) ?? "";
+export const getAuthor = ({ me, partner }: ExportData, userId: string) => {
+  const { displayName, hue } = userId === partner?.id ? partner : me;
+  return { name: displayName ?? "", hue };
+};
