@@ -26,12 +26,19 @@ const identityClaimsSchema = z.object({
 
 const tokenResponseSchema = z.object({ refresh_token: z.string(), id_token: z.string() });
 
+// Apple also answers 400 to `invalid_client` and the like, which are faults in this server's settings.
+const invalidGrantSchema = z.object({ error: z.literal("invalid_grant") });
+
 // jose throws its base class when the key set cannot be fetched, and a subclass when the token is at fault.
 const isTokenFault = (error: unknown) =>
   error instanceof z.ZodError ||
   (error instanceof errors.JOSEError &&
     error.code !== errors.JOSEError.code &&
-    !(error instanceof errors.JWKSTimeout));
+    !(error instanceof errors.JWKSTimeout || error instanceof errors.JWKSInvalid));
+
+const throwAppleUnavailable = (cause: unknown): never => {
+  throw new ApiError("appleUnavailable", { cause });
+};
 
 /** A client of Apple's Sign in with Apple REST API. It rejects at once if `privateKey` cannot be read. */
 export const createAppleClient = async ({
@@ -54,12 +61,12 @@ export const createAppleClient = async ({
       method: "POST",
       body: new URLSearchParams({ client_id: clientId, client_secret: clientSecret, ...fields }),
       signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
-    }).catch((cause: unknown) => {
-      throw new ApiError("appleUnavailable", { cause });
-    });
-    if (!response.ok)
-      throw new ApiError(response.status === 400 ? "appleTokenInvalid" : "appleUnavailable");
-    return response;
+    }).catch(throwAppleUnavailable);
+    // A successful revocation has no body, and a gateway's error page is not JSON.
+    const body: unknown = await response.json().catch(() => null);
+    if (response.ok) return body;
+    const isInvalidGrant = invalidGrantSchema.safeParse(body).success;
+    throw new ApiError(isInvalidGrant ? "appleTokenInvalid" : "appleUnavailable");
   };
 
   const verifyIdentityToken = async (identityToken: string) => {
@@ -83,12 +90,12 @@ export const createAppleClient = async ({
     authorizationUrl: `${issuer}/auth/authorize`,
     verifyIdentityToken,
     exchangeCode: async ({ code, redirectUri }: { code: string; redirectUri: string }) => {
-      const response = await postForm("/auth/token", {
+      const body = await postForm("/auth/token", {
         grant_type: "authorization_code",
         code,
         redirect_uri: redirectUri,
       });
-      const tokens = tokenResponseSchema.parse(await response.json());
+      const tokens = await tokenResponseSchema.parseAsync(body).catch(throwAppleUnavailable);
       const { subject } = await verifyIdentityToken(tokens.id_token);
       return { subject, refreshToken: tokens.refresh_token };
     },
