@@ -1,29 +1,47 @@
 import { ApiError } from "@bothways/core/errors";
 import { MAX_IMAGE_EDGE_PIXELS, MAX_UPLOAD_MEGAPIXELS } from "@bothways/core/limits";
 import type { MediaRecord } from "@bothways/db/entities/media";
+import { fileTypeFromBuffer } from "file-type";
 import sharp from "sharp";
 
 const THUMBNAIL_EDGE_PIXELS = 480;
 const JPEG_QUALITY = 85;
-const ACCEPTED_FORMATS = new Set(["jpeg", "png", "webp"]);
+const HEIF_MEDIA_TYPE = /^image\/(hei[cf]|avif)/;
+
+const STORED_FORMATS: Record<string, MediaRecord["format"]> = {
+  "image/jpeg": "jpeg",
+  "image/webp": "jpeg",
+  "image/png": "png",
+  "image/apng": "png",
+};
 
 // No image is processed twice, so libvips' operation cache would only hold memory.
 sharp.cache(false);
 
-const readAcceptedFormat = async (upload: Buffer) => {
-  // Only the header is read here, so the pixel limit can wait for its own error below.
-  const metadata = await sharp(upload, { limitInputPixels: false })
-    .metadata()
-    .catch(() => null);
-  if (metadata?.format === "heif") {
+const throwImageCorrupt = (cause: unknown): never => {
+  throw new ApiError("imageCorrupt", { cause });
+};
+
+// The signature is checked first, because sharp would parse any format it knows, SVG included.
+const getStoredFormat = async (upload: Buffer) => {
+  const fileType = await fileTypeFromBuffer(upload).catch(throwImageCorrupt);
+  const mediaType = fileType?.mime ?? "";
+  if (HEIF_MEDIA_TYPE.test(mediaType)) {
     throw new ApiError("imageUnsupported", {
       message: "That's a HEIC or AVIF picture. Send it as a JPEG, PNG or WebP.",
     });
   }
-  if (!metadata || !ACCEPTED_FORMATS.has(metadata.format)) throw new ApiError("imageUnsupported");
-  if (metadata.width * metadata.height > MAX_UPLOAD_MEGAPIXELS * 1_000_000)
-    throw new ApiError("imageTooLarge");
-  return metadata.format;
+  const format = STORED_FORMATS[mediaType];
+  if (!format) throw new ApiError("imageUnsupported");
+  return format;
+};
+
+const assertWithinPixelLimit = async (upload: Buffer) => {
+  // Only the header is read here, so sharp's own limit would only hide the reason.
+  const { width, height } = await sharp(upload, { limitInputPixels: false })
+    .metadata()
+    .catch(throwImageCorrupt);
+  if (width * height > MAX_UPLOAD_MEGAPIXELS * 1_000_000) throw new ApiError("imageTooLarge");
 };
 
 // sharp writes no metadata unless asked to, so re-encoding removes EXIF, GPS and XMP.
@@ -45,13 +63,11 @@ const encodeImage = (source: Buffer, format: MediaRecord["format"], edgePixels: 
 
 /** Judges `upload` by its content, and returns it upright, scaled down and stripped. A PNG stays a PNG. */
 export const processImage = async (upload: Buffer) => {
-  if (upload.length === 0) throw new ApiError("imageUnsupported");
-  const format = (await readAcceptedFormat(upload)) === "png" ? "png" : "jpeg";
-  const full = await encodeImage(upload, format, MAX_IMAGE_EDGE_PIXELS).catch((cause: unknown) => {
-    throw new ApiError("imageCorrupt", { cause });
-  });
+  const format = await getStoredFormat(upload);
+  await assertWithinPixelLimit(upload);
+  const full = await encodeImage(upload, format, MAX_IMAGE_EDGE_PIXELS).catch(throwImageCorrupt);
   return {
     format,
     files: { full, thumbnail: await encodeImage(full, format, THUMBNAIL_EDGE_PIXELS) },
-  } as const;
+  };
 };
