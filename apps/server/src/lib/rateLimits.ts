@@ -1,3 +1,5 @@
+import { isIPv6 } from "node:net";
+
 import { ApiError } from "@bothways/core/errors";
 import { RateLimitEntity } from "@bothways/db/entities/rateLimits";
 import {
@@ -6,6 +8,7 @@ import {
   secondsInHour,
   secondsInMinute,
 } from "date-fns/constants";
+import ipaddr from "ipaddr.js";
 import {
   type RateLimiterAbstract,
   RateLimiterMemory,
@@ -16,7 +19,16 @@ import type { DataSource } from "typeorm";
 
 import { signParts } from "./secrets";
 
+const IPV6_PREFIX_BYTES = 8;
+
 type LimitOptions = { points: number; duration: number };
+
+/** Maps an IPv6 address to its /64 prefix, all of which one client can use. Other keys are unchanged. */
+const normalizeKey = (key: string) => {
+  if (!isIPv6(key)) return key;
+  // `process` converts an IPv4-mapped address to IPv4, whose four bytes are all kept.
+  return ipaddr.process(key).toByteArray().slice(0, IPV6_PREFIX_BYTES).join(".");
+};
 
 const createRateLimit = (
   limiter: RateLimiterAbstract,
@@ -54,7 +66,7 @@ export const createRateLimits = (database: DataSource, secretKey: string) => {
       }),
       message,
       // The table then holds no e-mail address, IP address or user id.
-      (key) => signParts(secretKey, ["rateLimit", key]),
+      (key) => signParts(secretKey, ["rateLimit", normalizeKey(key)]),
     );
 
   return {
