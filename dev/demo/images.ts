@@ -1,6 +1,6 @@
 import sharp from "sharp";
 
-const IMAGE_EDGE_PIXELS = 1000;
+const IMAGE_EDGE_PIXELS = 800;
 
 const PALETTES = {
   sunrise: {

@@ -7,12 +7,15 @@ import { SetupError } from "./command";
 
 export const DEV_DIRECTORY = join(import.meta.dirname, "..");
 
+const INVALID_URL_MESSAGE = "Expected postgres://user:password@host/database";
+
 const directorySchema = z.string().transform((path) => resolve(path));
 
 const environmentSchema = z.object({
   PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
   DATABASE_URL: z
-    .url({ protocol: /^postgres(ql)?$/, error: "Expected postgres://user:password@host/database" })
+    .url({ protocol: /^postgres(ql)?$/, error: INVALID_URL_MESSAGE, abort: true })
+    .refine((url) => new URL(url).pathname.length > 1, INVALID_URL_MESSAGE)
     .optional(),
   MEDIA_DIR: directorySchema.default(join(DEV_DIRECTORY, "../.data/media")),
   WEB_DIR: directorySchema.optional(),

@@ -40,7 +40,8 @@ const spawnExpo = ({ port, lan }: ExpoOptions) => {
 
 /** Starts Expo's development server for the entry in `dev/app`. */
 export const startExpo = async (options: ExpoOptions) => {
-  await promisify(execFile)("setup-skia-web", ["public"], { cwd: DEV_DIRECTORY });
+  // Copies CanvasKit, and generates the theme's CSS, which the page needs before Metro's first bundle.
+  await promisify(execFile)("npm", ["run", "generate"], { cwd: DEV_DIRECTORY });
   const url = `http://localhost:${options.port}`;
   const child = spawnExpo(options);
   const exited = once(child, "exit");

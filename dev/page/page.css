@@ -1,9 +1,5 @@
 @import "../../apps/mobile/global.css";
 
-/* Uniwind defines these two variants only under Metro. */
-@custom-variant light (@media (prefers-color-scheme: light));
-@custom-variant dark (@media (prefers-color-scheme: dark));
-
 @theme {
   /* The least width at which both phones fit side by side. */
   --breakpoint-wide: 70rem;

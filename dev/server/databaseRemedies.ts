@@ -4,15 +4,17 @@ const isMacOs = process.platform === "darwin";
 const START_COMMAND = isMacOs ? "brew services start postgresql" : "sudo service postgresql start";
 
 // Homebrew makes the system user a superuser; Linux packages make only the `postgres` user one.
-const formatSuperuserCommand = (sql: string) =>
-  `${isMacOs ? "" : "sudo -u postgres "}psql -d postgres -c '${sql}'`;
+const SUPERUSER_PSQL_COMMAND = isMacOs ? "psql" : "sudo -u postgres psql";
 
 /** Returns the explanation and the command that fix `error`, or undefined if it is not a known setup failure. */
 export const findDatabaseRemedy = (error: NodeJS.ErrnoException, databaseUrl: string) => {
   const url = new URL(databaseUrl);
   const role = decodeURIComponent(url.username);
   const name = decodeURIComponent(url.pathname.slice(1));
-  const address = `${url.hostname}:${url.port || POSTGRES_DEFAULT_PORT}`;
+  const port = url.port || POSTGRES_DEFAULT_PORT;
+  const address = `${url.hostname}:${port}`;
+  const formatSuperuserCommand = (sql: string) =>
+    `${SUPERUSER_PSQL_COMMAND} -p ${port} -d postgres -c '${sql}'`;
   const formatRunCommand = (credentials: string, host = address) =>
     `DATABASE_URL=postgres://${credentials}@${host}${url.pathname} npm run ${process.env.npm_lifecycle_event ?? "dev"}`;
 
