@@ -96,6 +96,7 @@ const buildGiftUnlockedContent: ContentBuilder<"giftUnlocked"> = async (
   { manager, partnerName },
   { giftId, goalId },
 ) => {
+  if (!(await manager.existsBy(GiftEntity, { id: giftId, status: "unlocked" }))) return null;
   const goal = await manager.findOneByOrFail(GoalEntity, { id: goalId });
   return {
     title: "Your gift is ready to open",

@@ -12,6 +12,10 @@ const RELEASE_BATCH_SIZE = 500;
 // A digest names only a few events, so older ones need not be kept.
 const MAX_HELD_EVENTS = 50;
 
+// The lock on the user orders a hold against other holds and against changes to their quiet hours.
+const lockUser = (manager: EntityManager, id: string) =>
+  manager.findOne(UserEntity, { where: { id }, lock: { mode: "for_no_key_update" } });
+
 /** Adds `events` to those held until the user's quiet hours end. */
 export const holdNotices = (
   { clock, database }: ServerContext,
@@ -19,11 +23,8 @@ export const holdNotices = (
   events: NoticeEvent[],
 ) =>
   database.transaction(async (manager) => {
-    // The lock on the user orders this against other holds and against changes to their quiet hours.
-    const user = await manager.findOneOrFail(UserEntity, {
-      where: { id: userId },
-      lock: { mode: "for_no_key_update" },
-    });
+    const user = await lockUser(manager, userId);
+    if (!user) return;
     const held = await manager.findOne(HeldNoticesEntity, {
       where: { userId },
       lock: { mode: "pessimistic_write" },
@@ -35,8 +36,10 @@ export const holdNotices = (
   });
 
 /** Makes the user's held notices due. Sending holds them again if it is still quiet under the new settings. */
-export const reevaluateHeldNotices = (manager: EntityManager, userId: string, now: Date) =>
-  manager.update(HeldNoticesEntity, { userId }, { releaseAt: now });
+export const reevaluateHeldNotices = async (manager: EntityManager, userId: string, now: Date) => {
+  await lockUser(manager, userId);
+  await manager.update(HeldNoticesEntity, { userId }, { releaseAt: now });
+};
 
 export const releaseHeldNotices = async ({ clock, database }: ServerContext) => {
   let releasedCount: number;

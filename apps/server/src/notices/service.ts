@@ -1,3 +1,4 @@
+import { getInstant } from "@bothways/core/calendar/zones";
 import type { UserRecord } from "@bothways/core/records";
 import type { NoticeEvent } from "@bothways/core/rules/noticeEvent";
 import { getQuietHoursEnd } from "@bothways/core/rules/quietHours";
@@ -14,6 +15,14 @@ import { buildDigest, DISCREET_TEXT } from "./wording";
 const isDeliverable = (event: NoticeEvent, recipient: UserRecord) =>
   event.coupleId === recipient.coupleId &&
   !recipient.mutedNoticeKinds.some((kind) => kind === event.kind);
+
+/** True for a reminder that its recipient set inside their quiet hours. One that is merely late is held. */
+const isExemptFromQuietHours = (event: NoticeEvent, recipient: UserRecord) => {
+  const { reminder, timezone } = recipient;
+  if (event.kind !== "reminder" || !reminder) return false;
+  const dueAt = getInstant({ date: event.date, time: reminder.time, timezone });
+  return getQuietHoursEnd(recipient, dueAt) !== null;
+};
 
 /** Sends queued events as one notice. The pairing and the recipient's settings are checked as of now. */
 export const sendNotice = async (
@@ -34,8 +43,8 @@ export const sendNotice = async (
 
   const now = clock.now();
   const events = job.events.filter((event) => isDeliverable(event, recipient));
-  // A reminder comes at a time that the recipient chose, so quiet hours do not hold it.
-  if (getQuietHoursEnd(recipient, now) && events.some((event) => event.kind !== "reminder")) {
+  const isQuiet = getQuietHoursEnd(recipient, now) !== null;
+  if (isQuiet && !events.every((event) => isExemptFromQuietHours(event, recipient))) {
     await holdNotices(context, recipient.id, events);
     return;
   }

@@ -45,7 +45,9 @@ export const describeRemainingWork = ({ count, target }: WeekRecord, today: Loca
 export const buildDigest = (notices: Notice[]): Notice => {
   const titles = [...new Set(notices.map((notice) => notice.title))];
   const lines =
-    titles.length > MAX_DIGEST_LINES ? [...titles.slice(0, MAX_DIGEST_LINES), "And more"] : titles;
+    titles.length > MAX_DIGEST_LINES
+      ? [...titles.slice(0, MAX_DIGEST_LINES), `And ${titles.length - MAX_DIGEST_LINES} more`]
+      : titles;
   return {
     kind: "digest",
     title: "While your phone was quiet",
