@@ -5,13 +5,15 @@ import {
   changeEventSchema,
   EVENT_KEEP_ALIVE_SECONDS,
 } from "@bothways/core/contract/events";
-import { createSession, type Session } from "better-sse";
+import { createEventBuffer, createSession, type Session } from "better-sse";
 import { secondsToMilliseconds } from "date-fns/secondsToMilliseconds";
 import type { Logger } from "pino";
 
 import { type Change, subscribeToChanges } from "./channel";
 
 type EventStream = { session: Session; response: ServerResponse };
+
+const KEEP_ALIVE_COMMENT = createEventBuffer().comment().dispatch();
 
 /** Holds this process's open event streams and forwards each change to the users that it names. */
 export const createEventHub = async (options: { databaseUrl: string; logger: Logger }) => {
@@ -38,16 +40,22 @@ export const createEventHub = async (options: { databaseUrl: string; logger: Log
       }),
   });
 
+  // better-sse's own timer is never cleared for a client that leaves before its session has connected.
+  const keepAliveTimer = setInterval(() => {
+    for (const streams of streamsByUserId.values()) {
+      for (const { session } of streams) void session.batch(KEEP_ALIVE_COMMENT);
+    }
+  }, secondsToMilliseconds(EVENT_KEEP_ALIVE_SECONDS));
+
   const openStream = async (userId: string, request: IncomingMessage, response: ServerResponse) => {
-    // createSession never resolves for a client that left during the session look-up.
+    const session = await createSession(request, response, { keepAlive: null });
+    // The client left while the request was being authenticated, so `close` will not be emitted again.
     if (response.destroyed) return;
-    const session = await createSession(request, response, {
-      keepAlive: secondsToMilliseconds(EVENT_KEEP_ALIVE_SECONDS),
-    });
+
     const stream = { session, response };
     const streams = streamsByUserId.get(userId) ?? new Set();
     streamsByUserId.set(userId, streams.add(stream));
-    session.once("disconnected", () => {
+    response.once("close", () => {
       streams.delete(stream);
       if (streams.size === 0) streamsByUserId.delete(userId);
     });
@@ -60,6 +68,7 @@ export const createEventHub = async (options: { databaseUrl: string; logger: Log
     openStream,
     endAllStreams,
     close: async () => {
+      clearInterval(keepAliveTimer);
       endAllStreams();
       await unsubscribe();
     },
