@@ -5,7 +5,7 @@ import {
   routes,
 } from "@bothways/core/contract/routes";
 
-type RequestParts = {
+export type RequestParts = {
   params?: Record<string, unknown>;
   query?: Record<string, string>;
   body?: unknown;

@@ -9,6 +9,9 @@ import { createJob, queueJobs } from "../jobs/queue";
 
 const UNATTACHED_LIFETIME_HOURS = 24;
 
+// Small enough for one job to finish within its timeout on a remote object store.
+const KEYS_PER_DELETION_JOB = 50;
+
 /** Deletes the matching rows, and queues the deletion of their files, in `manager`'s transaction. */
 export const deleteMedia = async (manager: EntityManager, where: FindOptionsWhere<MediaRecord>) => {
   const result = await manager
@@ -20,8 +23,12 @@ export const deleteMedia = async (manager: EntityManager, where: FindOptionsWher
     .execute();
   const deletedRows: { key: string }[] = result.raw;
   const mediaKeys = deletedRows.map((row) => row.key);
-  if (mediaKeys.length > 0)
-    await queueJobs(manager, [createJob("deleteMediaFiles", { mediaKeys })]);
+  const jobs = [];
+  for (let start = 0; start < mediaKeys.length; start += KEYS_PER_DELETION_JOB) {
+    const batch = mediaKeys.slice(start, start + KEYS_PER_DELETION_JOB);
+    jobs.push(createJob("deleteMediaFiles", { mediaKeys: batch }));
+  }
+  await queueJobs(manager, jobs);
 };
 
 type AttachmentChange = {

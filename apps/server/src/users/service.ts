@@ -22,6 +22,9 @@ export const updateProfile = (context: UserContext, changes: RouteBody<"updateMe
     if (pushToken && pushToken !== user.pushToken) {
       // A push token belongs to the latest user to register it.
       await manager.update(UserEntity, { pushToken }, { pushToken: null });
+      // Saving the partner's working copy would otherwise write the token back.
+      const previousOwner = update?.members.find((member) => member.pushToken === pushToken);
+      if (previousOwner) previousOwner.pushToken = null;
     }
 
     editProfile(user, changes, context.now);
