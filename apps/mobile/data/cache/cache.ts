@@ -1,0 +1,75 @@
+import type { ChangeTopic } from "@bothways/core/contract/events";
+import type { Home } from "@bothways/core/contract/home";
+import { ApiError, ERRORS } from "@bothways/core/errors";
+import { type Query, QueryClient } from "@tanstack/react-query";
+
+import { isOnScreen, trimPages } from "./pages";
+import { HOME_QUERY_KEY, ROUTES_BY_TOPIC } from "./queryKeys";
+
+const REFRESH_DEBOUNCE_MS = 30;
+const MAX_QUERY_RETRIES = 2;
+
+export const createQueryClient = () =>
+  new QueryClient({
+    defaultOptions: {
+      // With `networkMode: "always"`, a request made offline fails and says so, where the default waits silently.
+      mutations: { networkMode: "always" },
+      queries: {
+        networkMode: "always",
+        gcTime: Infinity,
+        // The connection refreshes on foreground and on reconnect, and change events cover the time between.
+        refetchOnWindowFocus: false,
+        retry: (failureCount, error) =>
+          failureCount < MAX_QUERY_RETRIES &&
+          error instanceof ApiError &&
+          ERRORS[error.code].disposition === "retry",
+      },
+    },
+  });
+
+/** One user's copy of the server's data. */
+export const createCache = () => {
+  const queryClient = createQueryClient();
+  const scheduledTopics = new Set<ChangeTopic>();
+  let refreshTimer: ReturnType<typeof setTimeout> | undefined;
+
+  const filterByTopics = (topics: ChangeTopic[]) => {
+    const routeNames = new Set<unknown>([
+      HOME_QUERY_KEY[0],
+      ...topics.flatMap((topic) => ROUTES_BY_TOPIC[topic]),
+    ]);
+    return { predicate: (query: Query) => routeNames.has(query.queryKey[0]) };
+  };
+
+  /** Refetches what `topics` affect, or everything. Requests in flight may predate the change and are dropped. */
+  const refresh = async (topics?: ChangeTopic[]) => {
+    const filter = topics && filterByTopics(topics);
+    await queryClient.cancelQueries(filter);
+    // A list refetches every page that it holds, so one that is off screen keeps only its newest.
+    for (const query of queryClient.getQueryCache().findAll(filter)) {
+      const trimmedData = trimPages(query.state.data);
+      if (trimmedData !== query.state.data && !isOnScreen(query))
+        queryClient.setQueryData(query.queryKey, trimmedData);
+    }
+    await queryClient.invalidateQueries(filter);
+  };
+
+  /** `refresh`, but a burst of calls, such as a draining queue makes, causes one refetch. */
+  const scheduleRefresh = (topics: ChangeTopic[]) => {
+    void queryClient.cancelQueries(filterByTopics(topics));
+    for (const topic of topics) scheduledTopics.add(topic);
+    clearTimeout(refreshTimer);
+    refreshTimer = setTimeout(() => {
+      void refresh([...scheduledTopics]);
+      scheduledTopics.clear();
+    }, REFRESH_DEBOUNCE_MS);
+  };
+
+  const updateHome = (update: (home: Home) => Home) => {
+    queryClient.setQueryData<Home>(HOME_QUERY_KEY, (home) => home && update(home));
+  };
+
+  return { queryClient, refresh, scheduleRefresh, updateHome };
+};
+
+export type Cache = ReturnType<typeof createCache>;

@@ -1,0 +1,75 @@
+import type { CheckIn } from "@bothways/core/contract/checkIns";
+import type { RouteRequest } from "@bothways/core/contract/routes";
+import { ApiError } from "@bothways/core/errors";
+import { useSyncExternalStore } from "react";
+
+import { useStore } from "@/lib/stores/useStore";
+
+import { getQueryKey } from "../cache/queryKeys";
+import { removeCachedCheckIn, updateCachedCheckIn } from "../cache/storedRecords";
+import { useAccount } from "../contexts";
+import { type CheckInEntry, mergeNewestFirst, toCheckInEntry } from "../queue/overlay";
+import { useApiList, useApiQuery, useApiWrite } from "./api";
+
+const useQueuedCheckIns = () => {
+  const { queue, userId } = useAccount();
+  return useStore(queue).flatMap((item) =>
+    item.type === "checkIn" ? [toCheckInEntry(item, userId)] : [],
+  );
+};
+
+/** The check-ins of `userId`, or of both partners, with queued ones in place. */
+export const useCheckIns = (userId: string | undefined) => {
+  const { items, ...list } = useApiList("listCheckIns", { query: { userId } });
+  const queued = useQueuedCheckIns().filter((entry) => !userId || entry.userId === userId);
+  return {
+    ...list,
+    items: queued.length > 0 ? mergeNewestFirst<CheckInEntry>(items ?? [], queued) : items,
+  };
+};
+
+export const useCheckIn = (id: string) => {
+  const { data, error, refetch } = useApiQuery("getCheckIn", { params: { id } });
+  const queued = useQueuedCheckIns().find((entry) => entry.id === id);
+  const isDeleted = !queued && error instanceof ApiError && error.code === "notFound";
+  const checkIn: CheckInEntry | undefined = queued ?? data;
+  return { checkIn, isDeleted, error, refetch };
+};
+
+/** Returns a function that caches a listed check-in, so that its detail opens at once and offline. */
+export const useCacheCheckIn = () => {
+  const { queryClient } = useAccount().cache;
+  return (entry: CheckInEntry) => {
+    if (!entry.queueItem)
+      queryClient.setQueryData(getQueryKey("getCheckIn", { params: { id: entry.id } }), entry);
+  };
+};
+
+export const useIsCheered = ({ id, isCheered }: Pick<CheckIn, "id" | "isCheered">) => {
+  const { queue } = useAccount();
+  const hasQueuedCheer = () =>
+    queue
+      .getState()
+      .some((item) => item.type === "message" && item.checkInId === id && !item.refusal);
+  return useSyncExternalStore(queue.subscribe, hasQueuedCheer) || isCheered;
+};
+
+export const useUpdateCheckIn = (id: string) => {
+  const { api, cache } = useAccount();
+  return async (body: RouteRequest<"updateCheckIn">["body"]) => {
+    const checkIn = await api.request("updateCheckIn", { params: { id }, body });
+    cache.scheduleRefresh(["checkIns"]);
+    updateCachedCheckIn(cache, id, checkIn);
+  };
+};
+
+export const useDeleteCheckIn = () => {
+  const { cache, queue } = useAccount();
+  const deleteCheckIn = useApiWrite("deleteCheckIn", ["checkIns", "goals"]);
+  return async ({ id, queueItem }: CheckInEntry) => {
+    if (queueItem?.type !== "checkIn" || queueItem.isStored)
+      await deleteCheckIn({ params: { id } });
+    removeCachedCheckIn(cache, id);
+    if (queueItem) await queue.discard(queueItem);
+  };
+};

@@ -1,0 +1,80 @@
+import { getDateAtOffset } from "@bothways/core/calendar/dates";
+import type { Goal } from "@bothways/core/contract/goals";
+import { isMembershipActive } from "@bothways/core/rules/membership";
+import { getPartnerName } from "@bothways/core/text/phrases";
+import { useQuery } from "@tanstack/react-query";
+
+import { getDeviceDate } from "@/lib/formatDates";
+import { useStore } from "@/lib/stores/useStore";
+import { getOtherHue } from "@/lib/styles";
+
+import { HOME_QUERY_KEY } from "../cache/queryKeys";
+import { useAccount, useHome, useServices } from "../contexts";
+import { fetchHome } from "../fetchHome";
+import { isUnconfirmedCheckIn } from "../queue/item";
+import { addToWeekCounts } from "../queue/overlay";
+import { useNow } from "./time";
+
+export const useHomeQuery = (pollIntervalMs?: number) => {
+  const account = useAccount();
+  const { clock } = useServices();
+  return useQuery({
+    queryKey: HOME_QUERY_KEY,
+    queryFn: () => fetchHome(account, clock),
+    refetchInterval: pollIntervalMs,
+  });
+};
+
+/** The value of `HomeContext`: undefined until the home data has been fetched or restored. */
+export const useOverlaidHome = () => {
+  const { data, error, refetch } = useHomeQuery();
+  const queuedCheckIns = useStore(useAccount().queue).filter(isUnconfirmedCheckIn);
+  return { home: data && addToWeekCounts(data, queuedCheckIns), error, refetch };
+};
+
+/** False from the moment of expiry, which the server sends no event for. */
+export const useHwithMembershipship = () =>
+  isMembershipActive(useHome().couple?.membershipExpiresAt ?? null, useNow());
+
+/** The partner's name for use inside a sentence. */
+export const usePartnerName = () => useHome().partner?.displayName ?? "your partner";
+
+/** The user with `userId`, or otherwise their partner, present or future. */
+export const usePerson = (userId: string | null | undefined) => {
+  const { me, partner } = useHome();
+  if (userId === me.id)
+    return { isMe: true, name: me.displayName ?? "", label: "You", hue: me.hue };
+  const name = getPartnerName(partner);
+  return { isMe: false, name, label: name, hue: getOtherHue(me.hue) };
+};
+
+/** Today's date where the goal's owner is. */
+export const useOwnerToday = (ownerId: string) => {
+  const { partner } = useHome();
+  const now = useNow();
+  return ownerId === partner?.id
+    ? getDateAtOffset(now, partner.utcOffsetMinutes)
+    : getDeviceDate(now);
+};
+
+export const useCurrentGoals = (ownerId: string | undefined) => {
+  const ownGoals = useHome().goals.filter((goal) => goal.ownerId === ownerId);
+  return {
+    activeGoal: ownGoals.find((goal) => goal.status === "active"),
+    draft: ownGoals.find((goal) => goal.status === "draft"),
+  };
+};
+
+export const useGoalGift = (goalId: string) =>
+  useHome().gifts.find((gift) => gift.goalId === goalId);
+
+export const useUnlockedGift = () => {
+  const { me, gifts } = useHome();
+  return gifts.find((gift) => gift.receiverId === me.id && gift.status === "unlocked");
+};
+
+/** True while `goal` and one of the other partner's current goals were joined from one another. */
+export const useIsSharedGoal = (goal: Goal) =>
+  useHome().goals.some(
+    (other) => other.joinedFromGoalId === goal.id || other.id === goal.joinedFromGoalId,
+  );

@@ -1,0 +1,56 @@
+import { ApiError } from "@bothways/core/errors";
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { z } from "zod";
+
+import { loadClock } from "@/lib/clock";
+import type { Membership } from "@/lib/membership";
+import { secureStorage } from "@/lib/platform/secureStorage";
+import type { Push } from "@/lib/push";
+import { loadSession } from "@/lib/session";
+import { loadPersistedStore } from "@/lib/stores/persistedStore";
+import { createStore } from "@/lib/stores/store";
+
+import { createApiClient } from "./api/client";
+
+export type AppDependencies = { apiUrl: string; membership?: Membership; push?: Push };
+
+const signInProgressSchema = z.object({
+  /** The address that a sign-in mail was sent to. */
+  email: z.string().nullable().default(null),
+  /** The code of an invite link, kept until the user has signed in. */
+  inviteCode: z.string().nullable().default(null),
+});
+
+/** Loads what the app needs whether or not anyone is signed in. */
+export const loadServices = async (dependencies: AppDependencies) => {
+  const { apiUrl: baseUrl } = dependencies;
+  const storage = AsyncStorage;
+
+  const revokeToken = (token: string) =>
+    createApiClient({ baseUrl, token })
+      .request("signOut", {})
+      .catch((error: unknown) => {
+        if (!(error instanceof ApiError && error.code === "signInRequired")) throw error;
+      });
+
+  const [session, clock, signInProgress] = await Promise.all([
+    loadSession({ storage, secureStorage, revokeToken }),
+    loadClock(storage),
+    loadPersistedStore({ storage, key: "signInProgress", schema: signInProgressSchema }),
+  ]);
+
+  return {
+    ...dependencies,
+    storage,
+    session,
+    clock,
+    signInProgress,
+    /** The token of a sign-in link that has not been used yet. */
+    signInLinkToken: createStore<string | null>(null),
+    publicApi: createApiClient({ baseUrl }),
+    /** False when the phone has no network or the latest request did not reach the server. */
+    isOnline: createStore(true),
+  };
+};
+
+export type Services = Awaited<ReturnType<typeof loadServices>>;
