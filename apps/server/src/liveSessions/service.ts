@@ -13,6 +13,9 @@ export const createLiveSession = (
   { id, goalId }: RouteBody<"startLiveSession">,
 ) =>
   runCoupleTransaction(context, async (transaction) => {
+    // While another session is live nothing is inserted, so the primary key cannot reject a reused `id`.
+    if (await transaction.manager.existsBy(LiveSessionEntity, { id }))
+      throw new ApiError("notFound");
     const goal = await requireOwnGoal(transaction, goalId);
     return toLiveSessionView(startLiveSession(transaction.update, transaction.user, { id, goal }));
   });

@@ -1,7 +1,8 @@
 import { getLocalDate } from "../calendar/zones";
+import { ApiError } from "../errors";
 import type { GoalWithWeeks, LiveSessionRecord, UserRecord } from "../records";
 import { requireCheckInWeek } from "./checkInWeek";
-import { assertIdUnused, type CoupleUpdate, getSharedCoupleId, notifyPartner } from "./coupleState";
+import { type CoupleUpdate, getSharedCoupleId, notifyPartner } from "./coupleState";
 
 /** Starts a live session, or returns the one that `owner` already has. */
 export const startLiveSession = (
@@ -9,12 +10,12 @@ export const startLiveSession = (
   owner: UserRecord,
   { id, goal }: { id: string; goal: GoalWithWeeks },
 ) => {
-  assertIdUnused(update.liveSessions, id);
   const current = update.liveSessions.find(
     ({ userId, status }) => userId === owner.id && status === "live",
   );
   if (current) return current;
 
+  if (goal.endedAt) throw new ApiError("goalEnded");
   requireCheckInWeek(goal, { at: update.now, localDate: getLocalDate(update.now, owner.timezone) });
   const session: LiveSessionRecord = {
     id,
