@@ -27,7 +27,11 @@ export const sendMessage = (context: UserContext, input: RouteBody<"sendMessage"
   runCoupleTransaction(context, async (transaction) => {
     const { update, user } = transaction;
     assertRecipientIsPartner(update, user, input.toId);
-    if (input.checkInId) await assertPartnerCheckIn(transaction, input.checkInId);
+    if (input.checkInId) {
+      await assertPartnerCheckIn(transaction, input.checkInId);
+      // The cheer changes the check-in's `isCheered`.
+      transaction.publishTopic("checkIns");
+    }
 
     const message = input.giftId
       ? addHintMessage(update, user, {
