@@ -64,7 +64,7 @@ export const settleOneCouple = ({ clock, database }: ServerContext, coupleId: st
 
 /** Settles every couple that is due, `batchSize` in each transaction. */
 export const settleDueCouples = async (
-  { clock, database }: ServerContext,
+  { clock, database }: Pick<ServerContext, "clock" | "database">,
   batchSize = SETTLEMENT_BATCH_SIZE,
 ) => {
   let settledCount: number;
