@@ -18,16 +18,18 @@ const LOAD_HOME_SQL = `
         'isCheered', EXISTS (SELECT FROM messages WHERE "checkInId" = k.id))
       FROM (
         SELECT * FROM check_ins
-        WHERE "userId" = (SELECT id FROM users WHERE "coupleId" = c.id AND id <> me.id) AND NOT "isDeleted"
+        WHERE "userId" = partner.id AND NOT "isDeleted"
         ORDER BY at DESC, id DESC LIMIT 1) k) AS "partnerLatestCheckIn",
     (SELECT to_json(message) FROM (
       SELECT * FROM messages WHERE "toId" = me.id AND NOT "isRead"
       ORDER BY "sentAt" DESC LIMIT 1) message) AS "latestUnreadMessage",
-    EXISTS (SELECT FROM goals WHERE "ownerId" = me.id AND status <> 'draft'
-      AND "abandonReason" IS DISTINCT FROM 'draftDiscarded') AS "hasHistory",
+    EXISTS (SELECT FROM goals
+      WHERE "ownerId" IN (me.id, partner.id) AND ("ownerId" = me.id OR "coupleId" = c.id)
+        AND status <> 'draft' AND "abandonReason" IS DISTINCT FROM 'draftDiscarded') AS "hasHistory",
     ARRAY(SELECT id FROM check_ins WHERE id = ANY($2) AND "userId" = me.id) AS "storedCheckInIds"
   FROM users me
   LEFT JOIN couples c ON c.id = me."coupleId"
+  LEFT JOIN users partner ON partner."coupleId" = me."coupleId" AND partner.id <> me.id
   WHERE me.id = $1`;
 
 /** Loads the candidate records of the home view in one snapshot. The view decides which are visible. */
