@@ -2,14 +2,24 @@
 @import "uniwind";
 
 @theme {
+  /* Pixels, so that a larger text size enlarges text and not the space around it. */
+  --spacing: 4px;
   --radius-cell: 2px;
   --radius-control: 8px;
   --radius-card: 16px;
   --radius-sheet: 24px;
   --container-column: 520px;
+}
 
-  /* A drawing looks the same on both phones, so its paper and inks do not follow the theme. */
+/* A drawing looks the same on both phones, so its paper and inks do not follow the theme. */
+@theme static {
   --color-paper: #ffffff;
+  --color-ink-black: #171717;
+  --color-ink-red: #e8415a;
+  --color-ink-orange: #ff8a4c;
+  --color-ink-yellow: #f7c843;
+  --color-ink-green: #2fb5a3;
+  --color-ink-blue: #3f7fe8;
 }
 
 /* The frame is grey; colour belongs to the two partners. */

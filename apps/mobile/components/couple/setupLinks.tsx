@@ -1,0 +1,26 @@
+import { useNavigation } from "@react-navigation/native";
+import { View } from "react-native";
+
+import { useHome } from "@/data/contexts";
+
+import { Button } from "../ui/button";
+
+/** What stays in reach before there are tabs: Settings, and any history that the user has. */
+export const SetupLinks = () => {
+  const navigation = useNavigation();
+  const screens = useHome().hasHistory
+    ? (["History", "Recaps", "Settings"] as const)
+    : (["Settings"] as const);
+  return (
+    <View className="flex-row flex-wrap justify-center">
+      {screens.map((screen) => (
+        <Button
+          key={screen}
+          variant="ghost"
+          label={screen}
+          onPress={() => navigation.navigate(screen)}
+        />
+      ))}
+    </View>
+  );
+};

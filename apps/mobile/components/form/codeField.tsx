@@ -1,0 +1,74 @@
+import { useEffect, useRef } from "react";
+import { OtpInput, type OtpInputRef } from "react-native-otp-entry";
+
+import { extractCode } from "@/lib/extractCode";
+import { useColor } from "@/lib/styles";
+
+import { ErrorMessage } from "./errorMessage";
+import { Field } from "./field";
+
+type CodeFieldProps = {
+  label: string;
+  type: "numeric" | "alphanumeric";
+  length: number;
+  value: string;
+  onChangeText: (code: string) => void;
+  onFilled: () => void;
+  error: string | undefined;
+  /** The server's refusal of the code. */
+  submitError: unknown;
+};
+
+export const CodeField = ({
+  label,
+  type,
+  length,
+  value,
+  onChangeText,
+  onFilled,
+  ...errors
+}: CodeFieldProps) => {
+  const error = errors.error ?? errors.submitError;
+  const inputRef = useRef<OtpInputRef>(null);
+  // OtpInput keeps its own text and drops any paste that has a space or a dash, so it is given clean text.
+  useEffect(() => inputRef.current?.setValue(value), [value]);
+
+  const handleChangeText = (text: string) => {
+    const code = extractCode(text, { type, length });
+    onChangeText(code);
+    if (code.length === length && code !== value) onFilled();
+  };
+
+  return (
+    <Field label={label}>
+      <OtpInput
+        ref={inputRef}
+        type={type}
+        numberOfDigits={length}
+        hideStick
+        focusColor={useColor(error ? "destructive" : "primary")}
+        textInputProps={{
+          "aria-label": label,
+          autoCapitalize: "characters",
+          autoComplete: "one-time-code",
+          autoCorrect: false,
+          maxLength: undefined,
+          onChangeText: handleChangeText,
+          value,
+        }}
+        textProps={{ maxFontSizeMultiplier: 1.4 }}
+        theme={{
+          containerStyle: { gap: 8 },
+          pinCodeContainerStyle: {
+            flex: 1,
+            height: 56,
+            borderRadius: 8,
+            borderColor: useColor("border"),
+          },
+          pinCodeTextStyle: { fontSize: 24, fontWeight: "600", color: useColor("foreground") },
+        }}
+      />
+      <ErrorMessage error={error} />
+    </Field>
+  );
+};

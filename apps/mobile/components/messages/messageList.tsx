@@ -1,0 +1,53 @@
+import { FlashList } from "@shopify/flash-list";
+import { useState } from "react";
+import { View } from "react-native";
+
+import { useMessages } from "@/data/hooks/messages";
+import type { MessageEntry } from "@/data/queue/overlay";
+
+import { QueryFallback } from "../error/queryFallback";
+import { EmptyState } from "../ui/emptyState";
+import { MessageBubble } from "./messageBubble";
+
+const SCROLL_POSITION = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.3 };
+
+/** The ids of messages that were unread when shown. They keep their mark for the rest of the visit. */
+const useNewMessageIds = (messages: MessageEntry[]) => {
+  const [newIds, setNewIds] = useState<string[]>([]);
+  const addedIds = messages
+    .filter(({ id, isUnread }) => isUnread && !newIds.includes(id))
+    .map(({ id }) => id);
+  if (addedIds.length > 0) setNewIds([...newIds, ...addedIds]);
+  return newIds;
+};
+
+/** A conversation, newest at the bottom: all messages, or the hint thread of `giftId`. */
+export const MessageList = ({
+  giftId,
+  emptyMessage,
+}: {
+  giftId?: string;
+  emptyMessage: string;
+}) => {
+  const { items, error, refetch, loadMore } = useMessages(giftId);
+  const newIds = useNewMessageIds(items ?? []);
+
+  if (!items) return <QueryFallback error={error} refetch={refetch} className="px-4" />;
+  if (items.length === 0) return <EmptyState message={emptyMessage} />;
+  return (
+    <FlashList
+      tabIndex={0}
+      data={[...items].reverse()}
+      keyExtractor={(message) => message.id}
+      getItemType={(message) => message.kind}
+      maintainVisibleContentPosition={SCROLL_POSITION}
+      keyboardShouldPersistTaps="handled"
+      onStartReached={loadMore}
+      renderItem={({ item }) => (
+        <View className="px-4 pb-2">
+          <MessageBubble message={item} isNew={newIds.includes(item.id)} />
+        </View>
+      )}
+    />
+  );
+};

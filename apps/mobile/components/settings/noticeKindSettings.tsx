@@ -1,0 +1,38 @@
+import { type MutableNoticeKind, mutableNoticeKindSchema } from "@bothways/core/contract/notices";
+
+import { RowGroup, SwitchRow } from "../ui/rows";
+
+const KIND_LABELS: Record<MutableNoticeKind, string> = {
+  checkIn: "Check-ins",
+  liveSession: "Doing it now",
+  nudge: "Nudges",
+  cheer: "Cheers",
+  drawing: "Drawings",
+  picture: "Pictures",
+  hintRequest: "Requests for a hint",
+  hintAnswer: "Hints",
+  partnerJoined: "Your partner joins",
+  giftNeeded: "A goal needs your gift",
+  giftUnlocked: "A gift is ready to open",
+  recapReady: "Weekly recaps",
+};
+
+type NoticeKindSettingsProps = {
+  mutedKinds: MutableNoticeKind[];
+  onChange: (mutedKinds: MutableNoticeKind[]) => void;
+};
+
+export const NoticeKindSettings = ({ mutedKinds, onChange }: NoticeKindSettingsProps) => (
+  <RowGroup>
+    {mutableNoticeKindSchema.options.map((kind) => (
+      <SwitchRow
+        key={kind}
+        label={KIND_LABELS[kind]}
+        isOn={!mutedKinds.includes(kind)}
+        onChange={(isOn) =>
+          onChange(isOn ? mutedKinds.filter((other) => other !== kind) : [...mutedKinds, kind])
+        }
+      />
+    ))}
+  </RowGroup>
+);

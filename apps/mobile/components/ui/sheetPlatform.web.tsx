@@ -1,0 +1,13 @@
+import { Modal } from "react-native";
+
+import type { SheetDialogProps } from "./sheetPlatform";
+
+// BottomSheetTextInput calls APIs that react-native-web lacks, and a browser handles its own keyboard.
+export { TextInput as SheetTextInput } from "react-native";
+
+/** react-native-web's Modal traps focus, returns it on close, and dismisses on Escape. */
+export const SheetDialog = ({ label, onDismiss, children }: SheetDialogProps) => (
+  <Modal transparent aria-label={label} onRequestClose={onDismiss}>
+    {children}
+  </Modal>
+);

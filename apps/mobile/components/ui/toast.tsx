@@ -1,0 +1,48 @@
+import { useEffect } from "react";
+import { AccessibilityInfo, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { getErrorMessage } from "@/lib/errors";
+import { createStore } from "@/lib/stores/store";
+import { useStore } from "@/lib/stores/useStore";
+
+import { Text } from "./text";
+
+const TOAST_DURATION_MS = 3000;
+
+const currentToast = createStore<{ message: string } | null>(null);
+
+export const showToast = (message: string) => {
+  currentToast.setState({ message });
+  AccessibilityInfo.announceForAccessibility(message);
+};
+
+export const showErrorToast = (error: unknown) => showToast(getErrorMessage(error));
+
+export const ToastHost = () => {
+  const toast = useStore(currentToast);
+  const { top } = useSafeAreaInsets();
+
+  useEffect(() => {
+    if (!toast) return;
+    const timer = setTimeout(() => currentToast.setState(null), TOAST_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  return (
+    <View
+      role="status"
+      pointerEvents="none"
+      className="absolute inset-x-0 items-center p-3"
+      style={{ top }}
+    >
+      {toast && (
+        <View className="max-w-full rounded-control bg-primary px-4 py-3">
+          <Text variant="label" className="text-primary-foreground">
+            {toast.message}
+          </Text>
+        </View>
+      )}
+    </View>
+  );
+};

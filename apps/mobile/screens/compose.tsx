@@ -1,0 +1,82 @@
+import { messageTextSchema } from "@bothways/core/contract/messages";
+import { TEXT_LIMITS } from "@bothways/core/limits";
+import { useStore } from "@tanstack/react-form";
+import { z } from "zod";
+
+import { SubmitButton } from "@/components/form/submitButton";
+import { TextField } from "@/components/form/textField";
+import { useDiscardGuard, useFinishScreen } from "@/components/form/useDiscardGuard";
+import { getTextFieldProps, useSchemaForm } from "@/components/form/useSchemaForm";
+import { PhotoField, useIsPickingPhoto } from "@/components/media/photoField";
+import { useComposer } from "@/components/messages/useComposer";
+import { Sheet } from "@/components/ui/sheet";
+import { Suggestions } from "@/components/ui/suggestions";
+import { usePartnerName } from "@/data/hooks/home";
+import type { LocalImage } from "@/lib/localImage";
+import type { ScreenProps } from "@/navigation/routes";
+
+const NUDGE_SUGGESTIONS = [
+  { label: "You've got this" },
+  { label: "Today's a good day for it" },
+  { label: "Want some company?" },
+];
+
+const formSchema = z.object({ text: messageTextSchema, image: z.custom<LocalImage | null>() });
+
+const DEFAULT_VALUES: { text: string; image: LocalImage | null } = { text: "", image: null };
+
+export const ComposeScreen = ({
+  route: {
+    params: { kind },
+  },
+}: ScreenProps<"Compose">) => {
+  const partnerName = usePartnerName();
+  const sendMessage = useComposer();
+  const isPickingPhoto = useIsPickingPhoto();
+  const finishScreen = useFinishScreen();
+  const { form, submit, isSubmitting, submitError } = useSchemaForm({
+    schema: formSchema,
+    defaultValues: DEFAULT_VALUES,
+    onSubmit: async ({ text, image }) => {
+      await sendMessage({ kind, text, image: image ?? undefined });
+      finishScreen();
+    },
+  });
+  const { text, image } = useStore(form.store, (state) => state.values);
+  const hasUnsavedInput = text !== "" || image !== null;
+  const isPicture = kind === "picture";
+  useDiscardGuard(hasUnsavedInput);
+
+  return (
+    <Sheet
+      title={isPicture ? `Send ${partnerName} a picture` : `Nudge ${partnerName}`}
+      hasUnsavedInput={hasUnsavedInput}
+    >
+      {isPicture ? (
+        <PhotoField photo={image} onChange={(photo) => form.setFieldValue("image", photo)} />
+      ) : (
+        <Suggestions
+          suggestions={NUDGE_SUGGESTIONS}
+          onSelect={({ label }) => form.setFieldValue("text", label)}
+        />
+      )}
+      <form.Field name="text">
+        {(field) => (
+          <TextField
+            multiline
+            label="A few words (optional)"
+            limit={TEXT_LIMITS.messageText}
+            {...getTextFieldProps(field)}
+          />
+        )}
+      </form.Field>
+      <SubmitButton
+        label={`Send ${kind}`}
+        disabled={isPicture && (!image || isPickingPhoto)}
+        isLoading={isSubmitting}
+        error={submitError}
+        onPress={submit}
+      />
+    </Sheet>
+  );
+};

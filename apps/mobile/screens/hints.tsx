@@ -1,0 +1,106 @@
+import type { Gift } from "@bothways/core/contract/gifts";
+import { hintTextSchema } from "@bothways/core/contract/messages";
+import { TEXT_LIMITS } from "@bothways/core/limits";
+import { useStore } from "@tanstack/react-form";
+import { useMutation } from "@tanstack/react-query";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import { z } from "zod";
+
+import { SubmitButton } from "@/components/form/submitButton";
+import { TextField } from "@/components/form/textField";
+import { useDiscardGuard } from "@/components/form/useDiscardGuard";
+import { getTextFieldProps, useSchemaForm } from "@/components/form/useSchemaForm";
+import { useMemberAction } from "@/components/membership/useMemberAction";
+import { MessageList } from "@/components/messages/messageList";
+import { FixedScreen } from "@/components/ui/screen";
+import { useHome } from "@/data/contexts";
+import { usePartnerName } from "@/data/hooks/home";
+import { useRequestHint, useSendMessage } from "@/data/hooks/messages";
+import { useNow } from "@/data/hooks/time";
+import type { ScreenProps } from "@/navigation/routes";
+
+const answerSchema = z.object({ text: hintTextSchema.refine(Boolean, "Write a hint first.") });
+
+const HintAnswerForm = ({ gift }: { gift: Gift }) => {
+  const withMembership = useMemberAction();
+  const sendMessage = useSendMessage();
+  const { form, submit, isSubmitting, submitError } = useSchemaForm({
+    schema: answerSchema,
+    defaultValues: { text: "" },
+    resetsOnSuccess: true,
+    onSubmit: ({ text }) => sendMessage({ kind: "hintAnswer", text, giftId: gift.id }),
+  });
+  useDiscardGuard(useStore(form.store, (state) => !state.isDefaultValue));
+
+  return (
+    <>
+      <form.Field name="text">
+        {(field) => (
+          <TextField
+            label="Your hint"
+            placeholder="Don't give it all away"
+            limit={TEXT_LIMITS.hint}
+            returnKeyType="send"
+            onSubmitEditing={withMembership(submit)}
+            {...getTextFieldProps(field)}
+          />
+        )}
+      </form.Field>
+      <SubmitButton
+        label="Send hint"
+        isLoading={isSubmitting}
+        error={submitError}
+        onPress={withMembership(submit)}
+      />
+    </>
+  );
+};
+
+const HintRequestButton = ({ gift }: { gift: Gift }) => {
+  const withMembership = useMemberAction();
+  const { nextHintAt } = useHome().me;
+  const now = useNow();
+  const hasAskedToday = nextHintAt !== null && new Date(nextHintAt) > now;
+  const { mutate, isPending, error } = useMutation({ mutationFn: useRequestHint(gift) });
+  return (
+    <SubmitButton
+      variant={hasAskedToday ? "outline" : "filled"}
+      label={hasAskedToday ? "You've asked today" : "Ask for today's hint"}
+      isLoading={isPending}
+      error={error}
+      onPress={withMembership(() => mutate())}
+    />
+  );
+};
+
+export const HintsScreen = ({
+  route: {
+    params: { giftId },
+  },
+}: ScreenProps<"Hints">) => {
+  const { me, partner, gifts } = useHome();
+  const partnerName = usePartnerName();
+  const wrappedGift = partner
+    ? gifts.find((gift) => gift.id === giftId && gift.status === "wrapped")
+    : undefined;
+  const isGiver = wrappedGift?.giverId === me.id;
+  const Footer = isGiver ? HintAnswerForm : HintRequestButton;
+  const description = isGiver
+    ? `${partnerName} can ask once a day. You can hint as often as you like.`
+    : `You can ask ${partnerName} for one hint a day.`;
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+      <FixedScreen
+        title="Hints"
+        description={wrappedGift && description}
+        footer={wrappedGift && <Footer gift={wrappedGift} />}
+      >
+        <MessageList
+          giftId={giftId}
+          emptyMessage={wrappedGift ? "No hints yet." : "This gift had no hints."}
+        />
+      </FixedScreen>
+    </KeyboardAvoidingView>
+  );
+};

@@ -1,0 +1,42 @@
+import { IrreversibleAction } from "@/components/settings/irreversibleAction";
+import type { Fact } from "@/components/ui/factList";
+import { useHome } from "@/data/contexts";
+import { useApiWrite } from "@/data/hooks/api";
+import { useHwithMembershipship, usePartnerName } from "@/data/hooks/home";
+
+export const LeaveCoupleScreen = () => {
+  const { me, partner, couple } = useHome();
+  const partnerName = usePartnerName();
+  const hwithMembershipship = useHwithMembershipship();
+  const leaveCouple = useApiWrite("leaveCouple", ["couple"]);
+  if (!couple) return null;
+
+  const consequences: Fact[] = [
+    { icon: "book-open", text: "You keep your own check-ins, photos and messages." },
+    {
+      icon: "eye-off",
+      text: partner
+        ? `You and ${partnerName} stop seeing each other's, including gifts you've opened.`
+        : "Your invite code stops working.",
+    },
+    {
+      icon: "flag",
+      text: "Your current goal ends. Gifts that haven't been opened go back to whoever wrapped them.",
+    },
+  ];
+  if (hwithMembershipship) {
+    consequences.push({
+      icon: "credit-card",
+      text: `The membership stays with ${couple.membershipOwnerId === me.id ? "you" : partnerName}.`,
+    });
+  }
+
+  return (
+    <IrreversibleAction
+      title="Leave the couple"
+      consequences={consequences}
+      confirmLabel="Leave"
+      action={() => leaveCouple({ body: { coupleId: couple.id } })}
+    />
+  );
+};

@@ -1,0 +1,110 @@
+import { goalFieldsSchema } from "@bothways/core/contract/goals";
+import { DEFAULT_GOAL_LENGTH_WEEKS } from "@bothways/core/limits";
+import { formatGoalTitle, getPartnerName } from "@bothways/core/text/phrases";
+import { StackActions } from "@react-navigation/native";
+import { useStore } from "@tanstack/react-form";
+import { useEffect, useState } from "react";
+
+import { SubmitButton } from "@/components/form/submitButton";
+import { useDiscardGuard, useFinishScreen } from "@/components/form/useDiscardGuard";
+import { getTextFieldProps, useSchemaForm } from "@/components/form/useSchemaForm";
+import { LengthField } from "@/components/goals/lengthField";
+import { NewGoalStart } from "@/components/goals/newGoalStart";
+import { TargetField } from "@/components/goals/targetField";
+import { TitleField } from "@/components/goals/titleField";
+import { useDraftReplacement } from "@/components/goals/useDraftReplacement";
+import { Button } from "@/components/ui/button";
+import { Screen } from "@/components/ui/screen";
+import { useAccount, useHome } from "@/data/contexts";
+import { useApiWrite } from "@/data/hooks/api";
+import { useCurrentGoals, usePartnerName } from "@/data/hooks/home";
+import { createId } from "@/lib/ids";
+import { RETURN_TO_ROOT, type ScreenProps } from "@/navigation/routes";
+
+const DEFAULT_VALUES = {
+  title: "",
+  emoji: "",
+  weeklyTarget: 3,
+  lengthWeeks: DEFAULT_GOAL_LENGTH_WEEKS,
+  start: "nextMonday",
+};
+
+export const NewGoalScreen = ({ navigation, route }: ScreenProps<"FirstGoal" | "NewGoal">) => {
+  const isFirstGoal = route.name === "FirstGoal";
+  const { onboarding } = useAccount();
+  const { me, partner, gifts } = useHome();
+  const partnerName = usePartnerName();
+  const partnerGoals = useCurrentGoals(partner?.id);
+  const partnerGoal = partnerGoals.activeGoal ?? partnerGoals.draft;
+  const needsGift = !gifts.some((gift) => gift.giverId === me.id && gift.status === "wrapped");
+
+  const [id] = useState(createId);
+  const createGoal = useApiWrite("createGoal", ["goals", "gifts"]);
+  const finishScreen = useFinishScreen();
+  const { form, submit, isSubmitting, submitError } = useSchemaForm({
+    schema: goalFieldsSchema,
+    defaultValues: { ...DEFAULT_VALUES, ...route.params },
+    onSubmit: async (fields) => {
+      await createGoal({ body: { id, ...fields } });
+      // After the first goal, the root screen changes by itself.
+      if (!isFirstGoal) finishScreen(needsGift ? StackActions.replace("WrapGift") : RETURN_TO_ROOT);
+    },
+  });
+  const confirmAndSubmit = useDraftReplacement(submit);
+  useDiscardGuard(useStore(form.store, (state) => !state.isDefaultValue));
+
+  useEffect(() => {
+    if (isFirstGoal) void onboarding.update({ firstGoal: "started" });
+  }, [isFirstGoal, onboarding]);
+
+  return (
+    <Screen
+      title="What do you want to do more of?"
+      description={`${getPartnerName(partner)} picks their own.`}
+      action={
+        isFirstGoal && (
+          <Button
+            variant="ghost"
+            label="Later"
+            onPress={() => onboarding.update({ firstGoal: "finished" })}
+            className="-mt-1 -mr-2"
+          />
+        )
+      }
+      footer={
+        <SubmitButton
+          label={needsGift ? `Next: wrap a gift for ${partnerName}` : "Set my goal"}
+          isLoading={isSubmitting}
+          error={submitError}
+          onPress={confirmAndSubmit}
+        />
+      }
+    >
+      <form.Field name="title">
+        {(title) => (
+          <form.Field name="emoji">
+            {(emoji) => (
+              <TitleField title={getTextFieldProps(title)} emoji={getTextFieldProps(emoji)} />
+            )}
+          </form.Field>
+        )}
+      </form.Field>
+      <form.Field name="weeklyTarget">
+        {(field) => <TargetField value={field.state.value} onChange={field.handleChange} />}
+      </form.Field>
+      <form.Field name="lengthWeeks">
+        {(field) => <LengthField value={field.state.value} onChange={field.handleChange} />}
+      </form.Field>
+      <form.Field name="start">
+        {(field) => <NewGoalStart value={field.state.value} onChange={field.handleChange} />}
+      </form.Field>
+      {partnerGoal && (
+        <Button
+          variant="ghost"
+          label={`Or join ${partnerName}: ${formatGoalTitle(partnerGoal)}`}
+          onPress={() => navigation.navigate("JoinGoal", { goalId: partnerGoal.id })}
+        />
+      )}
+    </Screen>
+  );
+};

@@ -1,0 +1,29 @@
+import { QueryFallback } from "@/components/error/queryFallback";
+import { OpenedGifts } from "@/components/story/openedGifts";
+import { PastGoals } from "@/components/story/pastGoals";
+import { StoryCalendar } from "@/components/story/storyCalendar";
+import { StoryTotals } from "@/components/story/storyTotals";
+import { EmptyState } from "@/components/ui/emptyState";
+import { Screen } from "@/components/ui/screen";
+import { useApiQuery } from "@/data/hooks/api";
+
+const Story = () => {
+  const { data: story, error, refetch } = useApiQuery("getStory", {});
+  if (!story) return <QueryFallback error={error} refetch={refetch} />;
+  if (story.firstWeekStart === null)
+    return <EmptyState message="Your story begins with your first week." />;
+  return (
+    <>
+      <StoryTotals story={story} />
+      <StoryCalendar firstDate={story.firstWeekStart} />
+      <OpenedGifts />
+      <PastGoals />
+    </>
+  );
+};
+
+export const StoryScreen = () => (
+  <Screen title="Our story" description="Everything you've made time for.">
+    <Story />
+  </Screen>
+);
