@@ -8,7 +8,7 @@
     <link rel="icon" href="/favicon.svg" />
     <link rel="stylesheet" href="/page.css" />
   </head>
-  <body class="bg-muted text-foreground dark:bg-background text-sm antialiased">
+  <body class="bg-muted text-sm text-foreground antialiased dark:bg-background">
     <script type="module" src="/main.tsx"></script>
   </body>
 </html>

@@ -41,7 +41,7 @@ export const LockScreen = ({ phone: { user, notices }, now, onTapNotice }: LockS
             <button
               type="button"
               onClick={() => onTapNotice(notice)}
-              className="bg-background/85 hover:bg-background w-full cursor-pointer rounded-control px-3 py-2 text-left wrap-anywhere"
+              className="w-full cursor-pointer rounded-control bg-background/85 px-3 py-2 text-left wrap-anywhere hover:bg-background"
             >
               <span className="block font-semibold">{notice.title}</span>
               <span className="line-clamp-3 text-xs">{notice.body}</span>

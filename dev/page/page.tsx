@@ -25,7 +25,7 @@ const getInitialUrl = (phone: PhoneState, phones: PhoneState[]) => {
 const Alert = ({ children }: { children: string }) => (
   <p
     role="alert"
-    className="bg-primary text-primary-foreground fixed bottom-8 left-1/2 -translate-x-1/2 rounded-control px-4 py-3 font-medium"
+    className="fixed bottom-8 left-1/2 -translate-x-1/2 rounded-control bg-primary px-4 py-3 font-medium text-primary-foreground"
   >
     {children}
   </p>
@@ -75,7 +75,7 @@ const PageContent = ({ state }: { state: PageState }) => {
               <a
                 href={phone.origin}
                 target="_blank"
-                className="text-muted-foreground hover:text-foreground flex items-center justify-center gap-1.5 py-1 text-xs"
+                className="flex items-center justify-center gap-1.5 py-1 text-xs text-muted-foreground hover:text-foreground"
               >
                 <ExternalLink size={12} aria-hidden />
                 Open this phone in its own tab

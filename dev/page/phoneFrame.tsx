@@ -5,7 +5,7 @@ import { Logo } from "./logo";
 const BuildingScreen = () => (
   <div
     role="status"
-    className="bg-background absolute inset-0 flex flex-col items-center justify-center gap-1 px-10 text-center"
+    className="absolute inset-0 flex flex-col items-center justify-center gap-1 bg-background px-10 text-center"
   >
     <span className="mb-5 text-5xl motion-safe:animate-pulse">
       <Logo />
@@ -23,7 +23,7 @@ export const PhoneFrame = ({ title, initialUrl, ref }: PhoneFrameProps) => {
   const [src] = useState(initialUrl);
   const [hasLoaded, setHasLoaded] = useState(false);
   return (
-    <div className="border-primary bg-background dark:border-muted relative box-content w-[calc(390px*var(--phone-scale))] shrink-0 overflow-hidden rounded-[36px] border-6 pt-4 pb-2">
+    <div className="relative box-content w-[calc(390px*var(--phone-scale))] shrink-0 overflow-hidden rounded-[36px] border-6 border-primary bg-background pt-4 pb-2 dark:border-muted">
       <iframe
         ref={ref}
         title={title}

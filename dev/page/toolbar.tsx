@@ -49,7 +49,7 @@ const ClockControl = ({ now }: { now: string }) => {
     mutate({ url: "/clock", data: { now: addDays(now, dayCount) } });
   return (
     <div role="group" aria-label="Clock" className="flex items-center gap-2">
-      <time dateTime={now} className="text-muted-foreground w-28 text-right whitespace-nowrap">
+      <time dateTime={now} className="w-28 text-right whitespace-nowrap text-muted-foreground">
         {format(now, "d MMM yyyy")}
       </time>
       <Button isPending={isPending} onClick={() => advanceClock(1)}>
@@ -67,14 +67,14 @@ const PurchaseControl = ({ selectedOutcome }: { selectedOutcome: PurchaseOutcome
   return (
     <div role="group" aria-label="Purchases" className="flex items-center gap-2">
       <span className="text-muted-foreground">Purchases</span>
-      <div className="bg-muted flex h-9 rounded-control p-0.5">
+      <div className="flex h-9 rounded-control bg-muted p-0.5">
         {purchaseOutcomeSchema.shape.outcome.options.map((outcome) => (
           <button
             key={outcome}
             type="button"
             aria-pressed={outcome === selectedOutcome}
             onClick={() => mutate({ url: "/purchase-outcome", data: { outcome } })}
-            className="text-muted-foreground hover:text-foreground aria-pressed:bg-background aria-pressed:text-foreground cursor-pointer rounded-md px-2.5 font-medium transition duration-100 aria-pressed:shadow-sm"
+            className="cursor-pointer rounded-md px-2.5 font-medium text-muted-foreground transition duration-100 hover:text-foreground aria-pressed:bg-background aria-pressed:text-foreground aria-pressed:shadow-sm"
           >
             {OUTCOME_LABELS[outcome]}
           </button>
@@ -97,7 +97,7 @@ const ResetButton = ({ onLoadPhones }: LoadPhonesProps) => {
 };
 
 export const Toolbar = ({ state, onLoadPhones }: LoadPhonesProps & { state: PageState }) => (
-  <header className="border-border bg-card flex flex-wrap items-center gap-x-5 gap-y-2 border-b px-4 py-2.5">
+  <header className="flex flex-wrap items-center gap-x-5 gap-y-2 border-b border-border bg-card px-4 py-2.5">
     <h1 className="flex items-center gap-2 text-xl font-black tracking-tight">
       <Logo />
       Bothways

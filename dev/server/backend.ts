@@ -10,7 +10,7 @@ import { createDirectoryStorage } from "@bothways/server/lib/storage";
 import { createPushRecorder } from "@bothways/test/standIns/pushRecorder";
 import { localPurchaseVerifier } from "@bothways/test/standIns/receipts";
 
-import type { PurchaseOutcome } from "../controlSchemas";
+import { CONTROLS_PATH, type PurchaseOutcome } from "../controlSchemas";
 import { createMovableClock } from "./clock";
 import { prepareDatabase } from "./database";
 import { startJobRunner } from "./jobRunner";
@@ -42,9 +42,15 @@ export const startBackend = async ({
   const mailbox = await startClearableMailbox();
   const pushRecorder = createPushRecorder();
   const purchases: { outcome: PurchaseOutcome } = { outcome: "purchased" };
+  const legalUrl = `${settings.publicUrl}${CONTROLS_PATH}/legal`;
 
   const { app, context, close } = await createServer({
-    settings: { ...settings, secretKey: "secret key for development" },
+    settings: {
+      ...settings,
+      secretKey: "secret key for development",
+      termsUrl: legalUrl,
+      privacyUrl: legalUrl,
+    },
     clock,
     logger: createLogger("warn"),
     mailer: createSmtpMailer({ url: mailbox.smtpUrl, from: "Bothways <hello@bothways.test>" }),

@@ -1,6 +1,8 @@
 import { parseInput } from "@bothways/core/contract/parseInput";
 import { handleError } from "@bothways/server/http/errors";
 import { createRequestLog } from "@bothways/server/http/requestLog";
+import { html } from "@bothways/server/lib/html";
+import { renderPage } from "@bothways/server/lib/htmlPage";
 import { waitForDueJobs } from "@bothways/test/server/jobs";
 import { createReceipt } from "@bothways/test/standIns/receipts";
 import cors from "cors";
@@ -17,6 +19,12 @@ import type { Backend } from "./backend";
 
 const mailQuerySchema = z.object({ to: z.string().optional() });
 const noticeQuerySchema = z.object({ token: z.string() });
+
+const LEGAL_PAGE = renderPage({
+  title: "Terms and Privacy",
+  description: "A local stand-in.",
+  content: html`<p>A production server links to its TERMS_URL and PRIVACY_URL.</p>`,
+});
 
 const createControlRouter = ({ context, mailbox, purchases, pushRecorder, setTime }: Backend) =>
   Router()
@@ -38,6 +46,9 @@ const createControlRouter = ({ context, mailbox, purchases, pushRecorder, setTim
     .post("/receipts", (request, response) => {
       const { expiresAt } = parseInput(receiptRequestSchema, request.body);
       response.json({ receipt: createReceipt(expiresAt) });
+    })
+    .get("/legal", (_request, response) => {
+      response.send(LEGAL_PAGE);
     })
     .get("/purchase-outcome", (_request, response) => {
       response.json({ outcome: purchases.outcome });
