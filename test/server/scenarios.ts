@@ -1,32 +1,35 @@
 import { randomUUID } from "node:crypto";
 
-import sharp from "sharp";
+import type { SignInResult } from "@bothways/core/contract/auth";
 
 import { createReceipt } from "../standIns/receipts";
-import { createApiClient, createUploadForm } from "./apiClient";
+import { createApiClient } from "./apiClient";
 
 /** A running server, in this process or another, whose mail can be read. */
 type ScenarioServer = {
   url: string;
   mailbox: { listMails: (to: string) => { code: string }[] | Promise<{ code: string }[]> };
+  /** Replaces the default sign-in by e-mail code. */
+  signIn?: (email: string) => Promise<SignInResult>;
 };
 
 type Profile = { email?: string; displayName?: string; timezone?: string };
 
 const MEMBERSHIP_EXPIRY = new Date("2099-01-01T00:00:00Z");
 
-/** Signs in by e-mail code, completes the profile and registers a push token. */
+const signInByEmail = async (server: ScenarioServer, email: string) => {
+  const anonymous = createApiClient(server.url);
+  await anonymous.callRoute("requestSignInEmail", { body: { email } });
+  const [mail] = await server.mailbox.listMails(email);
+  return anonymous.callRoute("verifySignIn", { body: { email, code: mail?.code } });
+};
+
+/** Signs in, completes the profile and registers a push token. */
 export const signInUser = async (
   server: ScenarioServer,
   { email = `${randomUUID()}@example.com`, ...profile }: Profile = {},
 ) => {
-  const anonymous = createApiClient(server.url);
-  await anonymous.callRoute("requestSignInEmail", { body: { email } });
-  const [mail] = await server.mailbox.listMails(email);
-  const { token, user } = await anonymous.callRoute("verifySignIn", {
-    body: { email, code: mail?.code },
-  });
-
+  const { token, user } = await (server.signIn?.(email) ?? signInByEmail(server, email));
   const client = createApiClient(server.url, token);
   const pushToken = `push-${randomUUID()}`;
   await client.callRoute("updateMe", {
@@ -125,14 +128,6 @@ export const leaveCouple = async (user: TestUser) => {
 
 export const setTimezone = (user: TestUser, timezone: string) =>
   user.callRoute("updateMe", { body: { timezone } });
-
-/** Uploads a small PNG and returns its media key. */
-export const uploadImage = async (user: TestUser) => {
-  const image = sharp({ create: { width: 8, height: 8, channels: 3, background: "teal" } });
-  const body = createUploadForm(await image.png().toBuffer(), "drawing.png");
-  const { mediaKey } = await user.callRoute("uploadMedia", { body });
-  return mediaKey;
-};
 
 /** `createPairedCouple`, in which Alex has an active `goal` that holds Sam's `gift`. */
 export const createCoupleWithGoal = async (server: ScenarioServer, goalFields = {}) => {

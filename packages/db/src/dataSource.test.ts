@@ -36,7 +36,9 @@ test("every migrated table has an entity", async () => {
 });
 
 test("reverting every migration leaves no table", async () => {
-  for (const _migration of dataSource.migrations) await dataSource.undoLastMigration();
+  for (let index = 0; index < dataSource.migrations.length; index += 1) {
+    await dataSource.undoLastMigration();
+  }
 
   expect(await listTableNames()).toEqual([]);
 });

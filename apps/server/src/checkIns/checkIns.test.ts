@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 
 import { CheckInEntity } from "@bothways/db/entities/activity";
 import { expectApiError } from "@bothways/test/server/assertions";
+import { uploadImage } from "@bothways/test/server/images";
 import {
   createCheckIn,
   createCheckIns,
@@ -12,14 +13,12 @@ import {
   getCheckIn,
   getGoal,
   setTimezone,
-  uploadImage,
 } from "@bothways/test/server/scenarios";
-import { DEFAULT_TEST_TIME, startTestServer } from "@bothways/test/server/testServer";
-import { afterAll, beforeEach, describe, expect, test } from "vitest";
+import { setUpTestServer } from "@bothways/test/server/setUpTestServer";
+import { DEFAULT_TEST_TIME } from "@bothways/test/server/testServer";
+import { describe, expect, test } from "vitest";
 
-const server = await startTestServer();
-afterAll(server.close);
-beforeEach(() => server.setTime(DEFAULT_TEST_TIME));
+const server = await setUpTestServer();
 
 const getFirstWeek = async (viewer, goal) => (await getGoal(viewer, goal)).weeks[0];
 

@@ -8,12 +8,10 @@ import {
   signInUser,
   wrapGift,
 } from "@bothways/test/server/scenarios";
-import { DEFAULT_TEST_TIME, startTestServer } from "@bothways/test/server/testServer";
-import { afterAll, beforeEach, describe, expect, test } from "vitest";
+import { setUpTestServer } from "@bothways/test/server/setUpTestServer";
+import { describe, expect, test } from "vitest";
 
-const server = await startTestServer();
-afterAll(server.close);
-beforeEach(() => server.setTime(DEFAULT_TEST_TIME));
+const server = await setUpTestServer();
 
 const joinCouple = (user, code) => user.callRoute("joinCouple", { body: { code } });
 

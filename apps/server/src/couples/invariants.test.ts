@@ -15,12 +15,13 @@ import {
   updateGoal,
   wrapGift,
 } from "@bothways/test/server/scenarios";
-import { DEFAULT_TEST_TIME, startTestServer } from "@bothways/test/server/testServer";
+import { setUpTestServer } from "@bothways/test/server/setUpTestServer";
+import { DEFAULT_TEST_TIME } from "@bothways/test/server/testServer";
 import { addHours } from "date-fns/addHours";
 import { min } from "date-fns/min";
 import fc from "fast-check";
 import { Any } from "typeorm";
-import { afterAll, expect, test } from "vitest";
+import { expect, test } from "vitest";
 
 import { settleOneCouple } from "./settlement";
 
@@ -36,8 +37,7 @@ const TIMEZONES = [
   "America/Havana",
 ];
 
-const server = await startTestServer();
-afterAll(server.close);
+const server = await setUpTestServer();
 
 /** Returns the record at `index` counted from the newest, wrapping around. */
 const pickRecord = (records, index) => records.at(-1 - (index % records.length));

@@ -14,12 +14,11 @@ import {
   signInUser,
   wrapGift,
 } from "@bothways/test/server/scenarios";
-import { DEFAULT_TEST_TIME, startTestServer } from "@bothways/test/server/testServer";
-import { afterAll, beforeEach, describe, expect, test } from "vitest";
+import { setUpTestServer } from "@bothways/test/server/setUpTestServer";
+import { DEFAULT_TEST_TIME } from "@bothways/test/server/testServer";
+import { describe, expect, test } from "vitest";
 
-const server = await startTestServer();
-afterAll(server.close);
-beforeEach(() => server.setTime(DEFAULT_TEST_TIME));
+const server = await setUpTestServer();
 
 /** Returns a couple in which each partner has a one-week goal, a check-in and a sent message. */
 const createCoupleWithHistory = async () => {

@@ -11,8 +11,9 @@ import {
   setTimezone,
   wrapGift,
 } from "@bothways/test/server/scenarios";
-import { DEFAULT_TEST_TIME, startTestServer } from "@bothways/test/server/testServer";
-import { afterAll, beforeEach, describe, expect, test } from "vitest";
+import { setUpTestServer } from "@bothways/test/server/setUpTestServer";
+import { DEFAULT_TEST_TIME } from "@bothways/test/server/testServer";
+import { beforeEach, describe, expect, test } from "vitest";
 
 import { settleDueCouples, settleOneCouple } from "./settlement";
 
@@ -23,8 +24,7 @@ const setClock = (time) => {
   now = new Date(time);
 };
 
-const server = await startTestServer({ clock: { now: () => now } });
-afterAll(server.close);
+const server = await setUpTestServer({ clock: { now: () => now } });
 beforeEach(() => setClock(DEFAULT_TEST_TIME));
 
 const getFirstWeek = async (viewer, goal) => (await getGoal(viewer, goal)).weeks[0];

@@ -1,4 +1,5 @@
 import { expectApiError } from "@bothways/test/server/assertions";
+import { uploadImage } from "@bothways/test/server/images";
 import {
   createCheckIn,
   createCoupleWithGoal,
@@ -7,15 +8,12 @@ import {
   endGoal,
   getGift,
   openGift,
-  uploadImage,
   wrapGift,
 } from "@bothways/test/server/scenarios";
-import { DEFAULT_TEST_TIME, startTestServer } from "@bothways/test/server/testServer";
-import { afterAll, beforeEach, describe, expect, test } from "vitest";
+import { setUpTestServer } from "@bothways/test/server/setUpTestServer";
+import { describe, expect, test } from "vitest";
 
-const server = await startTestServer();
-afterAll(server.close);
-beforeEach(() => server.setTime(DEFAULT_TEST_TIME));
+const server = await setUpTestServer();
 
 const updateGift = (giver, { id }, content) =>
   giver.callRoute("updateGift", { params: { id }, body: content });

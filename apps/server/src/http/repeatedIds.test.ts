@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 
 import { expectApiError } from "@bothways/test/server/assertions";
+import { uploadImage } from "@bothways/test/server/images";
 import {
   createActiveGoal,
   createCheckIn,
@@ -13,15 +14,12 @@ import {
   leaveCouple,
   sendMessage,
   startLiveSession,
-  uploadImage,
   wrapGift,
 } from "@bothways/test/server/scenarios";
-import { DEFAULT_TEST_TIME, startTestServer } from "@bothways/test/server/testServer";
-import { afterAll, beforeEach, describe, expect, test } from "vitest";
+import { setUpTestServer } from "@bothways/test/server/setUpTestServer";
+import { describe, expect, test } from "vitest";
 
-const server = await startTestServer();
-afterAll(server.close);
-beforeEach(() => server.setTime(DEFAULT_TEST_TIME));
+const server = await setUpTestServer();
 
 const LAPSE_TIME = new Date("2027-01-13T13:00:00Z");
 

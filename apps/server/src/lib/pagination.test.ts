@@ -12,13 +12,12 @@ import {
   signInUser,
   wrapGift,
 } from "@bothways/test/server/scenarios";
-import { DEFAULT_TEST_TIME, startTestServer } from "@bothways/test/server/testServer";
+import { setUpTestServer } from "@bothways/test/server/setUpTestServer";
+import { DEFAULT_TEST_TIME } from "@bothways/test/server/testServer";
 import { subMinutes } from "date-fns/subMinutes";
-import { afterAll, beforeAll, beforeEach, describe, expect, test } from "vitest";
+import { beforeAll, beforeEach, describe, expect, test } from "vitest";
 
-const server = await startTestServer();
-afterAll(server.close);
-beforeEach(() => server.setTime(DEFAULT_TEST_TIME));
+const server = await setUpTestServer();
 
 const readPages = async (viewer, route, query = {}) => {
   const { items, nextCursor } = await viewer.callRoute(route, { query });

@@ -12,16 +12,15 @@ import {
   signInUser,
   wrapGift,
 } from "@bothways/test/server/scenarios";
-import { DEFAULT_TEST_TIME, startTestServer } from "@bothways/test/server/testServer";
+import { setUpTestServer } from "@bothways/test/server/setUpTestServer";
+import { startTestServer } from "@bothways/test/server/testServer";
 import { createReceipt } from "@bothways/test/standIns/receipts";
-import { afterAll, beforeEach, describe, expect, onTestFinished, test } from "vitest";
+import { describe, expect, onTestFinished, test } from "vitest";
 
 import { createLogger } from "../lib/logger";
 import { endMembership, grantMembership } from "./operator";
 
-const server = await startTestServer();
-afterAll(server.close);
-beforeEach(() => server.setTime(DEFAULT_TEST_TIME));
+const server = await setUpTestServer();
 
 const LAPSE_TIME = new Date("2027-01-15T00:00:00Z");
 

@@ -1,4 +1,5 @@
 import { expectApiError } from "@bothways/test/server/assertions";
+import { uploadImage } from "@bothways/test/server/images";
 import {
   createCheckIn,
   createCheckIns,
@@ -8,15 +9,13 @@ import {
   getCheckIn,
   sendMessage,
   setTimezone,
-  uploadImage,
   wrapGift,
 } from "@bothways/test/server/scenarios";
-import { DEFAULT_TEST_TIME, startTestServer } from "@bothways/test/server/testServer";
-import { afterAll, beforeEach, describe, expect, test } from "vitest";
+import { setUpTestServer } from "@bothways/test/server/setUpTestServer";
+import { DEFAULT_TEST_TIME } from "@bothways/test/server/testServer";
+import { describe, expect, test } from "vitest";
 
-const server = await startTestServer();
-afterAll(server.close);
-beforeEach(() => server.setTime(DEFAULT_TEST_TIME));
+const server = await setUpTestServer();
 
 const listMessages = async (viewer, query = {}) =>
   (await viewer.callRoute("listMessages", { query })).items;

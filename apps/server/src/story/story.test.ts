@@ -6,13 +6,12 @@ import {
   deleteCheckIn,
   markRestWeek,
 } from "@bothways/test/server/scenarios";
-import { DEFAULT_TEST_TIME, startTestServer } from "@bothways/test/server/testServer";
+import { setUpTestServer } from "@bothways/test/server/setUpTestServer";
+import { DEFAULT_TEST_TIME } from "@bothways/test/server/testServer";
 import { addHours } from "date-fns/addHours";
-import { afterAll, beforeEach, expect, test } from "vitest";
+import { expect, test } from "vitest";
 
-const server = await startTestServer();
-afterAll(server.close);
-beforeEach(() => server.setTime(DEFAULT_TEST_TIME));
+const server = await setUpTestServer();
 
 const getTimeInWeek = (weekIndex) => addHours(DEFAULT_TEST_TIME, weekIndex * 7 * 24);
 
