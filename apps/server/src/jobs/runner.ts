@@ -18,6 +18,7 @@ export const startRunner = (
 ) => {
   const stopController = new AbortController();
   const { signal } = stopController;
+  const stopRequest = once(signal, "abort");
   const logFailure = (error: unknown) => logger.warn({ err: error }, "job queue connection failed");
   const pgPool = new Pool({
     ...SERVER_CONNECTION_OPTIONS,
@@ -43,13 +44,16 @@ export const startRunner = (
       ),
     });
     // After a failed fetch the runner carries on, but possibly with a dead LISTEN connection or a
-    // cached failure of its task look-up. `once` also settles, by rejecting, when `signal` aborts.
-    const interruption = Promise.allSettled([
-      once(runner.events, "worker:getJob:error", { signal }),
-    ]);
-    await Promise.race([interruption, runner.promise]);
-    // `stop` rejects if the runner has already stopped by itself.
-    await Promise.allSettled([runner.stop(), runner.promise]);
+    // cached failure of its task look-up, so it is replaced then too.
+    const failure = new Promise((resolve) => {
+      runner.events.once("worker:getJob:error", resolve);
+      runner.events.once("pool:gracefulShutdown", resolve);
+    });
+    await Promise.race([failure, stopRequest]);
+
+    // A failed runner is not awaited: after a failed batch, its `stop` may never settle.
+    const runnerStopped = runner.stop().catch(logFailure);
+    if (signal.aborted) await runnerStopped;
   };
 
   const runUntilStopped = async () => {
