@@ -24,7 +24,8 @@ export const createGrantedCouple = async (deployment: Deployment, server: Server
   const alex = await signInUser(server, { displayName: "Alex" });
   const sam = await signInUser(server, { displayName: "Sam" });
   await pairUsers(alex, sam);
-  await deployment.runCli(["membership", "grant", alex.email, "2099-01-01"]);
+  const grant = await deployment.runCli(["membership", "grant", alex.email, "2099-01-01"]);
+  if (grant.exitCode !== 0) throw new Error(`The grant failed:\n${grant.output}`);
   return { alex, sam, goal: await createActiveGoal(alex, sam) };
 };
 
