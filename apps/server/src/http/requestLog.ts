@@ -24,7 +24,8 @@ export const createRequestLog = (logger: Logger) =>
     quietReqLogger: true,
     quietResLogger: true,
     wrapSerializers: false,
-    serializers: { err: serializeError },
+    // pino-http serialises `req`, socket and all, for a child logger that the quiet options never use.
+    serializers: { err: serializeError, req: () => undefined },
     customAttributeKeys: { reqId: "requestId" },
     genReqId: (_request, response) => {
       const requestId = randomUUID();
