@@ -30,8 +30,11 @@ const LOAD_STATE_SQL = `SELECT ${COUPLE_STATE_SQL} FROM couples c WHERE c.id = $
  * second statement so that its snapshot includes the writes of whoever held the lock before.
  */
 export const lockCoupleState = async (manager: EntityManager, coupleId: string) => {
-  await runStatement(manager, LOCK_COUPLE_SQL, [coupleId]);
-  const [state] = await runStatement<CoupleState>(manager, LOAD_STATE_SQL, [coupleId]);
+  // A connection runs its statements in the order of the calls, so both share one round trip.
+  const [, [state]] = await Promise.all([
+    runStatement(manager, LOCK_COUPLE_SQL, [coupleId]),
+    runStatement<CoupleState>(manager, LOAD_STATE_SQL, [coupleId]),
+  ]);
   return reviveInstants(state);
 };
 

@@ -4,6 +4,7 @@ import type { EntityManager } from "typeorm";
 import { COUPLE_STATE_SQL, GOAL_WITH_WEEKS_SQL } from "./loadCoupleStates";
 import { reviveInstants, runStatement } from "./statement";
 
+// $2 is JSON, whose length the planner ignores. With an array it would plan each call again.
 const LOAD_HOME_SQL = `
   SELECT to_json(me) AS me, ${COUPLE_STATE_SQL},
     (SELECT to_json(goal) FROM (
@@ -26,7 +27,8 @@ const LOAD_HOME_SQL = `
     EXISTS (SELECT FROM goals
       WHERE "ownerId" IN (me.id, partner.id) AND ("ownerId" = me.id OR "coupleId" = c.id)
         AND status <> 'draft' AND "abandonReason" IS DISTINCT FROM 'draftDiscarded') AS "hasHistory",
-    ARRAY(SELECT id FROM check_ins WHERE id = ANY($2) AND "userId" = me.id) AS "storedCheckInIds"
+    ARRAY(SELECT pending_id FROM json_array_elements_text($2) pending_id
+      WHERE (SELECT "userId" FROM check_ins WHERE id = pending_id::uuid) = me.id) AS "storedCheckInIds"
   FROM users me
   LEFT JOIN couples c ON c.id = me."coupleId"
   LEFT JOIN users partner ON partner."coupleId" = me."coupleId" AND partner.id <> me.id
@@ -40,7 +42,7 @@ export const loadHome = async (
 ) => {
   const [records] = await runStatement<HomeRecords>(manager, LOAD_HOME_SQL, [
     userId,
-    pendingCheckInIds,
+    JSON.stringify(pendingCheckInIds),
   ]);
   return reviveInstants(records);
 };
