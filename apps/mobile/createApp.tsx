@@ -11,16 +11,16 @@ import { ConfirmationHost } from "@/components/ui/confirmation";
 import { ToastHost } from "@/components/ui/toast";
 import { createQueryClient } from "@/data/cache/cache";
 import type { AppDependencies } from "@/data/services";
-import { startCrashReports } from "@/lib/crashReports";
+import { type CrashReporter, CrashReporterContext } from "@/lib/crashReports";
 import { Root } from "@/navigation/root";
 
 /** Returns the root component. An entry point hands in the store and the push service, if it has them. */
 export const createApp = ({
-  sentryDsn,
+  reportCrash,
   ...dependencies
-}: AppDependencies & { sentryDsn?: string }) => {
+}: AppDependencies & { reportCrash?: CrashReporter }) => {
   void preventAutoHideAsync();
-  if (sentryDsn) startCrashReports(sentryDsn);
+
   // Serves start-up and sign-in. Each signed-in user has a client of their own.
   const queryClient = createQueryClient();
 
@@ -30,9 +30,11 @@ export const createApp = ({
         <KeyboardProvider>
           <QueryClientProvider client={queryClient}>
             <StatusBar style="auto" />
-            <CrashBoundary label="Root">
-              <Root dependencies={dependencies} />
-            </CrashBoundary>
+            <CrashReporterContext value={reportCrash}>
+              <CrashBoundary label="Root">
+                <Root dependencies={dependencies} />
+              </CrashBoundary>
+            </CrashReporterContext>
             <ConfirmationHost />
             <ToastHost />
           </QueryClientProvider>

@@ -5,8 +5,8 @@ import {
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Icon, type IconName } from "@/components/ui/icon";
+import { Text } from "@/components/ui/text";
 import { usePrefetchLists } from "@/data/hooks/api";
-import { useColor } from "@/lib/styles";
 import { HistoryScreen } from "@/screens/history";
 import { RecapsScreen } from "@/screens/recaps";
 import { SettingsScreen } from "@/screens/settings";
@@ -21,6 +21,14 @@ const Tabs = createBottomTabNavigator<TabParams>();
 
 const createTabOptions = (title: string, icon: IconName): BottomTabNavigationOptions => ({
   title,
+  tabBarLabel: ({ focused }) => (
+    <Text
+      allowFontScaling={false}
+      className={focused ? "text-[11px] font-semibold" : "text-[11px] text-muted-foreground"}
+    >
+      {title}
+    </Text>
+  ),
   tabBarIcon: ({ focused }) => (
     <Icon name={icon} size={22} color={focused ? "foreground" : "muted-foreground"} />
   ),
@@ -30,10 +38,9 @@ export const HomeTabs = () => {
   usePrefetchLists();
   const screenOptions: BottomTabNavigationOptions = {
     headerShown: false,
-    tabBarInactiveTintColor: useColor("muted-foreground"),
+
     tabBarLabelPosition: "below-icon",
-    tabBarAllowFontScaling: false,
-    tabBarLabelStyle: { fontSize: 11 },
+
     tabBarStyle: { height: TAB_BAR_HEIGHT + useSafeAreaInsets().bottom },
   };
 

@@ -42,7 +42,7 @@ export const CoupleSetupScreen = ({ navigation }: ScreenProps<"CoupleSetup">) =>
           It takes two, {me.displayName}
         </Text>
         <Text className="text-center text-muted-foreground">
-          One of you invites, and the other joins with the code.
+          One of you invites, and the other joins.
         </Text>
       </View>
     </Screen>

@@ -1,7 +1,7 @@
-import type { PropsWithChildren } from "react";
+import { type PropsWithChildren, useContext } from "react";
 import { ErrorBoundary, type FallbackProps } from "react-error-boundary";
 
-import { reportCrash } from "@/lib/crashReports";
+import { CrashReporterContext } from "@/lib/crashReports";
 
 import { Button } from "../ui/button";
 import { EmptyState } from "../ui/emptyState";
@@ -11,6 +11,7 @@ type CrashBoundaryProps = PropsWithChildren<{ label: string; onBack?: () => void
 
 /** Contains a rendering error, and reports it under `label`. */
 export const CrashBoundary = ({ label, onBack, children }: CrashBoundaryProps) => {
+  const reportCrash = useContext(CrashReporterContext);
   const renderFallback = ({ resetErrorBoundary }: FallbackProps) => (
     <ScreenFrame>
       <EmptyState message="Something went wrong here. Nothing you saved is lost.">
@@ -20,7 +21,7 @@ export const CrashBoundary = ({ label, onBack, children }: CrashBoundaryProps) =
     </ScreenFrame>
   );
   return (
-    <ErrorBoundary fallbackRender={renderFallback} onError={(error) => reportCrash(error, label)}>
+    <ErrorBoundary fallbackRender={renderFallback} onError={(error) => reportCrash?.(error, label)}>
       {children}
     </ErrorBoundary>
   );

@@ -6,7 +6,6 @@ import { Easing, useSharedValue, withSequence, withTiming } from "react-native-r
 import type { SharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
-import { reportCrash } from "@/lib/crashReports";
 import { playCelebrationHaptic } from "@/lib/haptics";
 import { loadSkia } from "@/lib/platform/skia";
 
@@ -55,7 +54,7 @@ export const UnwrappingStage = ({ progress, hue }: { progress: SharedValue<numbe
       style={{ maxHeight: STAGE_HEIGHT }}
       onLayout={(event) => setSize(event.nativeEvent.layout)}
     >
-      <ErrorBoundary fallback={null} onError={(error) => reportCrash(error, "Unwrapping")}>
+      <ErrorBoundary fallback={null}>
         <Suspense>{size && <Unwrapping progress={progress} size={size} hue={hue} />}</Suspense>
       </ErrorBoundary>
     </View>

@@ -1,4 +1,4 @@
-import { ScrollView } from "react-native";
+import { ScrollView, View } from "react-native";
 
 import { Button } from "./button";
 
@@ -12,21 +12,23 @@ export const Suggestions = <Suggestion extends { label: string }>({
   suggestions,
   onSelect,
 }: SuggestionsProps<Suggestion>) => (
-  <ScrollView
-    horizontal
-    showsHorizontalScrollIndicator={false}
-    keyboardShouldPersistTaps="handled"
-    className="-mx-4 grow-0"
-    contentContainerClassName="gap-2 px-4"
-  >
-    {suggestions.map((suggestion) => (
-      <Button
-        key={suggestion.label}
-        variant="ghost"
-        label={suggestion.label}
-        onPress={() => onSelect(suggestion)}
-        className="bg-muted active:opacity-60"
-      />
-    ))}
-  </ScrollView>
+  <View className="-mx-4">
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+
+      contentContainerClassName="gap-2 px-4"
+    >
+      {suggestions.map((suggestion) => (
+        <Button
+          key={suggestion.label}
+          variant="ghost"
+          label={suggestion.label}
+          onPress={() => onSelect(suggestion)}
+          className="bg-muted active:opacity-60"
+        />
+      ))}
+    </ScrollView>
+  </View>
 );

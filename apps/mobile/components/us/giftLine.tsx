@@ -16,7 +16,7 @@ import { Text } from "../ui/text";
 import { showErrorToast, showToast } from "../ui/toast";
 
 const LineLayout = ({ children }: PropsWithChildren) => (
-  <View className="-my-2 -mr-3 min-h-11 flex-row flex-wrap items-center justify-between">
+  <View className="-my-2 -mr-3 min-h-11 flex-row flex-wrap content-center items-center justify-between">
     {children}
   </View>
 );

@@ -41,7 +41,9 @@ export const NextGiftButton = () => {
       <Button
         variant="ghost"
         icon="gift"
-        label={`Your next gift for ${partnerName} is wrapped`}
+        label={
+          partnerGoals.length > 0 ? "Your next gift is wrapped" : "Your gift is wrapped and waiting"
+        }
         onPress={() => navigation.navigate("Gift", { giftId: waitingGift.id })}
       />
     );
