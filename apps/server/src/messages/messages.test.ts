@@ -1,11 +1,15 @@
 import { expectApiError } from "@bothways/test/server/assertions";
+import { openEventStream } from "@bothways/test/server/eventStream";
 import { uploadImage } from "@bothways/test/server/images";
+import { waitForDueJobs } from "@bothways/test/server/jobs";
 import {
   createCheckIn,
   createCheckIns,
   createCoupleWithGoal,
+  createGoal,
   createPairedCouple,
   deleteCheckIn,
+  endGoal,
   getCheckIn,
   sendMessage,
   setTimezone,
@@ -95,6 +99,20 @@ describe("cheering a check-in", () => {
     expect((await getCheckIn(alex, otherCheckIn)).isCheered).toBe(false);
   });
 
+  test("tells the author's open app that check-ins have changed", async () => {
+    const { alex, sam, goal } = await createCoupleWithGoal(server);
+    const { id: checkInId } = await createCheckIn(alex, goal);
+    await waitForDueJobs(server.context);
+    const stream = await openEventStream(server, alex);
+
+    await sendMessage(sam, alex, { kind: "cheer", checkInId });
+
+    let event = await stream.readEvent();
+    // The check-in's own event may still have been in flight when the stream opened.
+    while (!event.data.topics.includes("messages")) event = await stream.readEvent();
+    expect(event.data.topics).toContain("checkIns");
+  });
+
   test("is refused for one's own", async () => {
     const { alex, sam, goal } = await createCoupleWithGoal(server);
     const { id: checkInId } = await createCheckIn(alex, goal);
@@ -128,6 +146,18 @@ describe("hints", () => {
       { kind: "hintRequest", fromId: alex.id },
       { kind: "hintAnswer", text: "It is small" },
     ]);
+  });
+
+  test("the thread follows a gift that moves to the next goal", async () => {
+    const { alex, sam, goal, gift } = await createCoupleWithGoal(server);
+    await answerHint(sam, alex, gift);
+    await endGoal(alex, goal);
+
+    const nextGoal = await createGoal(alex);
+
+    const { gifts } = await alex.callRoute("getHome");
+    const giftId = gifts.find(({ goalId }) => goalId === nextGoal.id).id;
+    expect(await listMessages(alex, { giftId })).toMatchObject([{ text: "It is warm" }]);
   });
 
   test("a second request on one day is refused, whatever gift and time it names", async () => {
