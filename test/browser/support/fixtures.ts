@@ -1,4 +1,4 @@
-import { type Page, test as baseTest } from "@playwright/test";
+import { expect, type Page, test as baseTest } from "@playwright/test";
 
 import { type DevServer, startDevServer } from "./devServer";
 import { openPhonePage, type PhoneOptions } from "./phone";
@@ -25,7 +25,10 @@ export const test = baseTest.extend<TestFixtures, { workerServer: DevServer }>({
     await provide(workerServer);
   },
   openPhone: async ({ browser, server }, provide) => {
-    await provide((options) => openPhonePage(browser, server.url, options));
+    const pageErrors: Error[] = [];
+    const onPageError = (error: Error) => pageErrors.push(error);
+    await provide((options) => openPhonePage(browser, server.url, { onPageError, ...options }));
     await Promise.all(browser.contexts().map((context) => context.close()));
+    expect(pageErrors, "Uncaught errors in the app").toEqual([]);
   },
 });
