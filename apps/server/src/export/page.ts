@@ -82,7 +82,7 @@ const listSections = ({
   Goals: goals.map((goal) => ({
     authorId: goal.ownerId,
     title: formatGoalTitle(goal),
-    caption: `from ${formatDate(goal.startDate)}`,
+    caption: goal.status === "draft" ? "not started" : `from ${formatDate(goal.startDate)}`,
     text: `${goal.weeks.filter((week) => week.status === "met").length} of ${formatCount(goal.lengthWeeks, "week")} met`,
   })),
   Gifts: gifts.map((gift) => ({
@@ -133,9 +133,11 @@ export const renderExportPage = (data: ExportData) => {
       html`<h2 id="${name}">${name}</h2>
         ${entries.map((entry) => renderEntry(data, entry))}`,
   );
+  const exportDate = getLocalDate(new Date(data.exportedAt), data.me.timezone);
   return renderPage({
     title: "Your Bothways story",
-    description: `Saved on ${formatDate(getLocalDate(new Date(data.exportedAt), data.me.timezone))}`,
+    description:
+      sections.length > 0 ? `Saved on ${formatDate(exportDate)}` : "There's nothing here yet.",
     style: STYLE,
     content: html`<nav>${links}</nav>
       ${bodies}`,
