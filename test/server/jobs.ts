@@ -1,6 +1,7 @@
 import { setTimeout as delay } from "node:timers/promises";
 
 import type { ServerContext } from "@bothways/server/context";
+import { createJob, queueJobs } from "@bothways/server/jobs/queue";
 
 const POLL_INTERVAL_MS = 10;
 const DUE_JOB_SQL = `SELECT FROM graphile_worker.jobs WHERE locked_at IS NOT NULL OR (run_at <= now() AND attempts < max_attempts) LIMIT 1`;
@@ -16,5 +17,7 @@ export const retryFailedJobs = async (context: ServerContext) => {
   await context.database.query(
     `SELECT FROM graphile_worker.reschedule_jobs(ARRAY(SELECT id FROM graphile_worker.jobs), run_at => now())`,
   );
+  // Rescheduling wakes no worker, whereas a new job does.
+  await queueJobs(context.database.manager, [createJob("deleteMediaFiles", { mediaKeys: [] })]);
   await waitForDueJobs(context);
 };

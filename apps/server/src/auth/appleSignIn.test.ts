@@ -179,12 +179,13 @@ test("the refresh token is stored encrypted", async () => {
 test("deleting the account revokes its token, and retries while Apple is down", async () => {
   const sub = randomUUID();
   const { token } = await signIn({ sub });
-  vi.spyOn(appleClient, "revokeRefreshToken").mockRejectedValueOnce(new Error("down"));
+  const revoke = vi.spyOn(appleClient, "revokeRefreshToken").mockRejectedValue(new Error("down"));
 
   await createApiClient(server.url, token).callRoute("deleteMe");
   await waitForDueJobs(server.context);
   expect(issuer.listRefreshTokens(sub)).toHaveLength(1);
 
+  revoke.mockRestore();
   await retryFailedJobs(server.context);
   expect(issuer.listRefreshTokens(sub)).toEqual([]);
 });

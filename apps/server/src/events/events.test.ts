@@ -14,7 +14,10 @@ import { afterAll, expect, test, vi } from "vitest";
 vi.useFakeTimers({ toFake: ["setInterval", "clearInterval"] });
 const server = await startTestServer({ settings: { databasePoolSize: 4 } });
 const replica = await server.startReplica();
-afterAll(server.close);
+afterAll(async () => {
+  await server.close();
+  vi.useRealTimers();
+});
 
 const { alex, sam } = await createPairedCouple(server);
 const goal = await createActiveGoal(alex, sam);

@@ -7,16 +7,17 @@ import { startTestServer } from "@bothways/test/server/testServer";
 import fc from "fast-check";
 import { afterAll, afterEach, expect, test, vi } from "vitest";
 
-import { toApiError } from "./errors";
+import * as errors from "./errors";
 
 // A request that loses a deadlock is retried, so only the error mapper sees that there was one.
-vi.mock("./errors", { spy: true });
+const toApiError = vi.spyOn(errors, "toApiError");
 const DEADLOCK_SQLSTATE = "40P01";
 
 const server = await startTestServer();
 afterAll(server.close);
+afterAll(() => toApiError.mockRestore());
 afterEach(() => {
-  const errorCodes = vi.mocked(toApiError).mock.calls.map(([error]) => error.code);
+  const errorCodes = toApiError.mock.calls.map(([error]) => error.code);
   expect(errorCodes).not.toContain(DEADLOCK_SQLSTATE);
 });
 
@@ -71,6 +72,7 @@ test.each(SEEDS)(
       [users[1], "deleteMe"],
     ]);
 
+    expect(toApiError).toHaveBeenCalled();
     await expectConsistentCouples(users);
   },
 );
