@@ -1,76 +1,101 @@
-import {
-  clearDownloadedImages,
-  clearTemporaryFiles,
-  createImageStore,
-  createUploadForm,
-} from "@/lib/platform/files";
-import { runExclusively } from "@/lib/platform/locks";
+import { ignoreError } from "@/lib/errors";
 import type { Credentials } from "@/lib/session";
-import { listKeys } from "@/lib/stores/keyValueStorage";
+import { type KeyValueStorage, listKeys } from "@/lib/stores/keyValueStorage";
 import { loadPersistedStore } from "@/lib/stores/persistedStore";
 
 import { createApiClient } from "./api/client";
 import { createCache } from "./cache/cache";
-import { persistCache } from "./cache/persistence";
+import { CACHE_STORAGE_KEY, persistCache } from "./cache/persistence";
 import { addSentRecord } from "./cache/storedRecords";
-import { checkInDraftSchema } from "./checkInDraft";
+import { loadCheckInDraft } from "./checkInDraft";
+import { fetchHome } from "./fetchHome";
 import { loadLiveTimer } from "./liveTimer";
 import { onboardingSchema } from "./onboarding";
 import { loadQueue } from "./queue/queue";
 import type { Services } from "./services";
 
 /** Loads everything that belongs to one signed-in user. Nothing in it is shared with another user. */
-export const loadAccount = async (
-  { apiUrl, isOnline, session, storage }: Services,
-  { userId, token }: Credentials,
-) => {
+export const loadAccount = async (services: Services, { userId, token }: Credentials) => {
+  const { apiUrl, clock, isOnline, platform, session } = services;
   const keyPrefix = `user/${userId}/`;
-  const imageStore = createImageStore(userId);
+  const imageStore = platform.createImageStore(userId);
   const cache = createCache();
   const api = createApiClient({
     baseUrl: apiUrl,
     token,
-    onSignInRequired: () => void session.expireToken(token),
+    // If the keychain is locked, the stored token stays and gets another 401 after a restart.
+    onSignInRequired: () => void session.expireToken(token).catch(ignoreError),
     onReachability: isOnline.setState,
   });
 
-  const [persistence, queue, liveTimer, checkInDraft, onboarding] = await Promise.all([
-    persistCache(cache.queryClient, { storage, userId }),
-    loadQueue({
-      storage,
-      keyPrefix: `${keyPrefix}queue/`,
-      api,
-      imageStore,
-      createUploadForm,
-      runExclusively,
-      onItemsChanged: () => cache.scheduleRefresh(["checkIns", "messages"]),
-      onRecordStored: (record, item) => addSentRecord(cache, record, item),
-    }),
+  // A reply or a timer that outlives the session must not write back what sign-out has deleted.
+  let isClosed = false;
+  const storage: KeyValueStorage = {
+    ...services.storage,
+    setItem: async (key, value) => {
+      if (isClosed) throw new Error("The account is closed");
+      await services.storage.setItem(key, value);
+    },
+  };
+
+  const persistence = await persistCache(cache.queryClient, { storage, userId });
+  const queue = await loadQueue({
+    ...platform,
+    storage,
+    keyPrefix,
+    api,
+    imageStore,
+    onItemAdded: cache.restartHomeFetch,
+    refetchRecords: () => cache.refreshAndWait(["checkIns", "goals", "messages"]),
+    cacheRecord: (record) => {
+      addSentRecord(cache, record);
+      return persistence.flush();
+    },
+  });
+  const [liveTimer, checkInDraft, onboarding] = await Promise.all([
     loadLiveTimer({ storage, key: `${keyPrefix}liveTimer`, api, cache }),
-    loadPersistedStore({ storage, key: `${keyPrefix}checkInDraft`, schema: checkInDraftSchema }),
+    loadCheckInDraft({ storage, key: `${keyPrefix}checkInDraft`, imageStore, queue }),
     loadPersistedStore({ storage, key: `${keyPrefix}onboarding`, schema: onboardingSchema }),
   ]);
 
   /** Stops all activity when the session ends. What is stored stays, for when the same user signs in again. */
   const close = () => {
+    isClosed = true;
     queue.stop();
     persistence.stop();
     unsubscribeFromSession();
+    unsubscribeFromWrites();
   };
   const unsubscribeFromSession = session.subscribe(close);
+  const unsubscribeFromWrites = platform.subscribeToExternalWrites(queue.applyExternalWrite);
 
-  /** Deletes the user's queue, cache and files from this phone and ends the session. */
-  const signOut = async () => {
+  const deleteStoredValues = async () =>
+    storage.multiRemove([CACHE_STORAGE_KEY, ...(await listKeys(storage, keyPrefix))]);
+
+  /** Deletes the user's files, queue and cache, and ends the session. No failed step skips a later one. */
+  const signOut = () => {
     close();
-    await persistence.deleteStoredCache();
-    await storage.multiRemove(await listKeys(storage, keyPrefix));
-    await imageStore.deleteAllImages();
-    await clearDownloadedImages();
-    clearTemporaryFiles();
-    await session.signOut(token);
+    return imageStore
+      .deleteAllImages()
+      .finally(platform.clearCachedFiles)
+      .finally(deleteStoredValues)
+      .finally(() => session.signOut(token));
   };
 
-  return { userId, api, cache, imageStore, queue, liveTimer, checkInDraft, onboarding, signOut };
+  return {
+    userId,
+    api,
+    cache,
+    isOnline,
+    imageStore,
+    queue,
+    liveTimer,
+    checkInDraft,
+    onboarding,
+    signOut,
+    fetchHome: (signal?: AbortSignal) =>
+      fetchHome({ ...platform, api, cache, clock, queue }, signal),
+  };
 };
 
 export type Account = Awaited<ReturnType<typeof loadAccount>>;

@@ -1,6 +1,7 @@
-import { ApiError, ERRORS } from "@bothways/core/errors";
+import { notifyManager } from "@tanstack/react-query";
 import { z } from "zod";
 
+import { ignoreError, ignoreRefusal, isRefusal } from "@/lib/errors";
 import type { KeyValueStorage } from "@/lib/stores/keyValueStorage";
 import { loadPersistedStore } from "@/lib/stores/persistedStore";
 
@@ -23,8 +24,8 @@ type LiveTimerDependencies = {
   cache: Cache;
 };
 
-const isRefusal = (error: unknown) =>
-  error instanceof ApiError && ERRORS[error.code].disposition === "refuse";
+/** Screens learn of a cache change one task late. Changing this store sooner would make the timer flicker. */
+const waitForCacheObservers = () => new Promise<void>((resolve) => notifyManager.schedule(resolve));
 
 /** The user's own "doing it now" timer. A start is sent once, so the partner never gets a late notice. */
 export const loadLiveTimer = async ({ storage, key, api, cache }: LiveTimerDependencies) => {
@@ -36,13 +37,15 @@ export const loadLiveTimer = async ({ storage, key, api, cache }: LiveTimerDepen
   let startRequest: Promise<unknown> = Promise.resolve();
 
   const sendStart = async ({ id, goalId }: z.infer<typeof localSessionSchema>) => {
-    const clearLocalSession = () =>
-      getState().localSession?.id === id && update({ localSession: null });
+    const isRunning = () => getState().localSession?.id === id;
+    const clearLocalSession = () => isRunning() && update({ localSession: null });
     try {
       await sendEndedSessions();
+      if (!isRunning()) return;
       const session = await api.request("startLiveSession", { body: { id, goalId } });
       cache.scheduleRefresh(["liveSessions"]);
       cache.updateHome((home) => ({ ...home, liveSessions: [session, ...home.liveSessions] }));
+      await waitForCacheObservers();
       await clearLocalSession();
     } catch (error) {
       if (!isRefusal(error)) return;
@@ -53,21 +56,20 @@ export const loadLiveTimer = async ({ storage, key, api, cache }: LiveTimerDepen
 
   const sendEndedSessions = async () => {
     for (const id of getState().endedIds) {
-      await api.request("finishLiveSession", { params: { id } }).catch((error: unknown) => {
-        // The server refuses the id of a timer that only ever ran on this phone.
-        if (!isRefusal(error)) throw error;
-      });
+      // The server refuses the id of a timer that only ever ran on this phone.
+      await api.request("finishLiveSession", { params: { id } }).catch(ignoreRefusal);
       cache.scheduleRefresh(["liveSessions"]);
       cache.updateHome((home) => ({
         ...home,
         liveSessions: home.liveSessions.filter((session) => session.id !== id),
       }));
+      await waitForCacheObservers();
       await update({ endedIds: getState().endedIds.filter((endedId) => endedId !== id) });
     }
   };
 
   /** Tells the server about ended sessions. On failure they stay in `endedIds` for the next call. */
-  const resume = () => void startRequest.then(sendEndedSessions).catch(() => undefined);
+  const resume = () => void startRequest.then(sendEndedSessions).catch(ignoreError);
 
   return {
     getState,
@@ -77,7 +79,7 @@ export const loadLiveTimer = async ({ storage, key, api, cache }: LiveTimerDepen
     start: (localSession: z.infer<typeof localSessionSchema>) => {
       void update({ localSession });
       const request = startRequest.then(() => sendStart(localSession));
-      startRequest = request.catch(() => undefined);
+      startRequest = request.catch(ignoreError);
       return request;
     },
     end: (id: string) => {

@@ -1,10 +1,18 @@
-import { ApiError } from "@bothways/core/errors";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { z } from "zod";
 
 import { loadClock } from "@/lib/clock";
+import { hasErrorCode } from "@/lib/errors";
 import type { Membership } from "@/lib/membership";
+import {
+  clearDownloadedImages,
+  clearTemporaryFiles,
+  createImageStore,
+  createUploadForm,
+} from "@/lib/platform/files";
+import { runExclusively } from "@/lib/platform/locks";
 import { secureStorage } from "@/lib/platform/secureStorage";
+import { subscribeToExternalWrites } from "@/lib/platform/storageEvents";
 import type { Push } from "@/lib/push";
 import { loadSession } from "@/lib/session";
 import { loadPersistedStore } from "@/lib/stores/persistedStore";
@@ -21,6 +29,15 @@ const signInProgressSchema = z.object({
   inviteCode: z.string().nullable().default(null),
 });
 
+/** What an account needs that differs between a phone and a browser. */
+const platform = {
+  createImageStore,
+  createUploadForm,
+  runExclusively,
+  subscribeToExternalWrites,
+  clearCachedFiles: () => clearDownloadedImages().finally(clearTemporaryFiles),
+};
+
 /** Loads what the app needs whether or not anyone is signed in. */
 export const loadServices = async (dependencies: AppDependencies) => {
   const { apiUrl: baseUrl } = dependencies;
@@ -30,17 +47,18 @@ export const loadServices = async (dependencies: AppDependencies) => {
     createApiClient({ baseUrl, token })
       .request("signOut", {})
       .catch((error: unknown) => {
-        if (!(error instanceof ApiError && error.code === "signInRequired")) throw error;
+        if (!hasErrorCode(error, "signInRequired")) throw error;
       });
 
   const [session, clock, signInProgress] = await Promise.all([
-    loadSession({ storage, secureStorage, revokeToken }),
+    loadSession({ storage, secureStorage, revokeToken, subscribeToExternalWrites }),
     loadClock(storage),
     loadPersistedStore({ storage, key: "signInProgress", schema: signInProgressSchema }),
   ]);
 
   return {
     ...dependencies,
+    platform,
     storage,
     session,
     clock,

@@ -1,4 +1,4 @@
-import { ApiError } from "@bothways/core/errors";
+import { ApiError, type ErrorCode, ERRORS } from "@bothways/core/errors";
 
 /** An error whose `message` is written for the user. */
 export class UserFacingError extends Error {}
@@ -16,6 +16,19 @@ export const throwSaveFailure = (cause: unknown): never => {
     { cause },
   );
 };
+
+export const hasErrorCode = (error: unknown, code: ErrorCode) =>
+  error instanceof ApiError && error.code === code;
+
+/** True if the server answered, and would answer a repeat in the same way. */
+export const isRefusal = (error: unknown): error is ApiError =>
+  error instanceof ApiError && ERRORS[error.code].disposition === "refuse";
+
+export const ignoreRefusal = (error: unknown) => {
+  if (!isRefusal(error)) throw error;
+};
+
+export const ignoreError = () => undefined;
 
 /** Returns a sentence fit to show for a thrown value. A string is taken to be one already. */
 export const getErrorMessage = (error: unknown) => {

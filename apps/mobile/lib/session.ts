@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { ignoreError } from "./errors";
 import { type KeyValueStorage, parseJson } from "./stores/keyValueStorage";
 import { createStore } from "./stores/store";
 
@@ -18,19 +19,28 @@ type SessionDependencies = {
   secureStorage: SecureStorage;
   /** Ends the session on the server. Rejects if it may still be valid. */
   revokeToken: (token: string) => Promise<void>;
+  subscribeToExternalWrites: (listener: (key: string) => void) => void;
 };
 
 /**
  * Loads the signed-in user's credentials; the state is null when signed out. Rejects, deleting nothing,
  * if secure storage cannot be read, as happens while the phone is locked.
  */
-export const loadSession = async ({ storage, secureStorage, revokeToken }: SessionDependencies) => {
+export const loadSession = async (dependencies: SessionDependencies) => {
+  const { storage, secureStorage, revokeToken, subscribeToExternalWrites } = dependencies;
   const readCredentials = async () =>
     parseJson(credentialsSchema, await secureStorage.getItem(CREDENTIALS_KEY)) ?? null;
   const isKnownInstallation = (await storage.getItem(INSTALLATION_MARKER_KEY)) !== null;
   const { getState, setState, subscribe } = createStore(
     isKnownInstallation ? await readCredentials() : null,
   );
+
+  // Signing in or out in one browser tab applies to them all.
+  subscribeToExternalWrites(async (key) => {
+    if (key !== CREDENTIALS_KEY) return;
+    const credentials = await readCredentials();
+    if (credentials?.token !== getState()?.token) setState(credentials);
+  });
 
   /** Forgets `token` if it is the current one. The user's queue and cache stay. */
   const expireToken = async (token: string) => {
@@ -63,7 +73,10 @@ export const loadSession = async ({ storage, secureStorage, revokeToken }: Sessi
       setState(credentials);
     },
     signOut: async (token: string) => {
-      await secureStorage.setItem(UNREVOKED_TOKEN_KEY, token);
+      // If the token cannot be stored for a retry, it gets a single attempt.
+      await secureStorage
+        .setItem(UNREVOKED_TOKEN_KEY, token)
+        .catch(() => void revokeToken(token).catch(ignoreError));
       await expireToken(token);
       void retryRevocation();
     },

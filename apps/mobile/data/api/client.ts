@@ -31,7 +31,7 @@ const readError = ({ data, headers, status }: AxiosResponse) => {
   const error = errorResponseSchema.safeParse(data).data?.error;
   if (!error) return new ConnectionError();
   // A newer server may use a code that this version of the app does not know.
-  const fallbackCode = status < 500 ? "invalidInput" : "internal";
+  const fallbackCode = status === 429 || status >= 500 ? "internal" : "invalidInput";
   const retryAfterSeconds = Number(headers["retry-after"]) || undefined;
   return new ApiError(isErrorCode(error.code) ? error.code : fallbackCode, {
     ...error,
@@ -54,12 +54,23 @@ export const createApiClient = ({
     validateStatus: null,
   });
 
+  let requestCount = 0;
+  let latestReportedRequest = 0;
+
+  // A request that times out says nothing about the connection once a later one has been answered.
+  const reportReachability = (requestNumber: number, isReachable: boolean) => {
+    if (requestNumber < latestReportedRequest) return;
+    latestReportedRequest = requestNumber;
+    onReachability?.(isReachable);
+  };
+
   const sendRequest = async <Name extends RouteName>(
     name: Name,
     parts: RequestParts,
     config?: AxiosRequestConfig,
   ) => {
     const route: RouteDefinition = routes[name];
+    const requestNumber = ++requestCount;
     const response = await http
       .request({
         method: route.method,
@@ -69,14 +80,14 @@ export const createApiClient = ({
         ...config,
       })
       .catch((cause: unknown) => {
-        onReachability?.(false);
+        reportReachability(requestNumber, false);
         throw new ConnectionError(cause);
       });
 
     const body = route.response?.safeParse(response.data);
     const error =
       response.status === (route.status ?? 200) && !body?.error ? null : readError(response);
-    onReachability?.(!(error instanceof ConnectionError));
+    reportReachability(requestNumber, !(error instanceof ConnectionError));
     if (error instanceof ApiError && error.code === "signInRequired") onSignInRequired?.();
     if (error) throw error;
     return body?.data as RouteResponse<Name>;

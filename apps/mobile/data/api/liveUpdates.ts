@@ -14,15 +14,20 @@ import type { ApiClient } from "./client";
 
 const SILENCE_TIMEOUT_MS = secondsToMilliseconds(EVENT_KEEP_ALIVE_SECONDS * 2.5);
 
+// A stream that breaks sooner, as one that a proxy closes at once does, still lengthens the back-off.
+const STABLE_STREAM_MS = 5000;
+
 type LiveUpdateOptions = {
   api: ApiClient;
-  /** Called when the stream opens or is refused with 401: either way, cached data may be out of date. */
-  onResync: () => void;
+  /** Changes made while the stream was closed are not replayed. */
+  onOpen: () => void;
   onChange: (topics: ChangeTopic[]) => void;
+  /** Called when the stream breaks or cannot be opened. */
+  onFailure: () => void;
 };
 
 /** Keeps the event stream open, reconnecting with back-off. Returns the function that closes it. */
-export const connectLiveUpdates = ({ api, onResync, onChange }: LiveUpdateOptions) => {
+export const connectLiveUpdates = ({ api, onOpen, onChange, onFailure }: LiveUpdateOptions) => {
   const { url, headers } = api.describeStream("streamEvents");
   let controller = new AbortController();
   let timer: ReturnType<typeof setTimeout> | undefined;
@@ -38,12 +43,11 @@ export const connectLiveUpdates = ({ api, onResync, onChange }: LiveUpdateOption
   const readStream = async () => {
     restartSilenceTimer();
     const response = await fetch(url, { headers, signal: controller.signal });
-    if (response.status === 401) onResync();
     if (!response.body || !response.headers.get("Content-Type")?.startsWith("text/event-stream"))
       return;
 
-    failureCount = 0;
-    onResync();
+    const openedAtMs = Date.now();
+    onOpen();
     const parser = createParser({
       onEvent: ({ data }) => onChange(parseJson(changeEventSchema, data)?.topics ?? []),
     });
@@ -51,11 +55,14 @@ export const connectLiveUpdates = ({ api, onResync, onChange }: LiveUpdateOption
     const reader = response.body.getReader();
     for (let chunk = await reader.read(); !chunk.done; chunk = await reader.read()) {
       restartSilenceTimer();
+      if (Date.now() - openedAtMs >= STABLE_STREAM_MS) failureCount = 0;
       parser.feed(decoder.decode(chunk.value, { stream: true }));
     }
   };
 
   const scheduleReconnect = () => {
+    if (isClosed) return;
+    onFailure();
     failureCount += 1;
     setTimer(openStream, getBackoffDelayMs(failureCount));
   };

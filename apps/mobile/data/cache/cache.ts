@@ -32,6 +32,8 @@ export const createCache = () => {
   const queryClient = createQueryClient();
   const scheduledTopics = new Set<ChangeTopic>();
   let refreshTimer: ReturnType<typeof setTimeout> | undefined;
+  let runningRefreshCount = 0;
+  const idleCallbacks: (() => void)[] = [];
 
   const filterByTopics = (topics: ChangeTopic[]) => {
     const routeNames = new Set<unknown>([
@@ -44,6 +46,7 @@ export const createCache = () => {
   /** Refetches what `topics` affect, or everything. Requests in flight may predate the change and are dropped. */
   const refresh = async (topics?: ChangeTopic[]) => {
     const filter = topics && filterByTopics(topics);
+    runningRefreshCount += 1;
     await queryClient.cancelQueries(filter);
     // A list refetches every page that it holds, so one that is off screen keeps only its newest.
     for (const query of queryClient.getQueryCache().findAll(filter)) {
@@ -52,6 +55,9 @@ export const createCache = () => {
         queryClient.setQueryData(query.queryKey, trimmedData);
     }
     await queryClient.invalidateQueries(filter);
+    runningRefreshCount -= 1;
+    if (runningRefreshCount === 0 && refreshTimer === undefined)
+      for (const callback of idleCallbacks.splice(0)) callback();
   };
 
   /** `refresh`, but a burst of calls, such as a draining queue makes, causes one refetch. */
@@ -60,6 +66,7 @@ export const createCache = () => {
     for (const topic of topics) scheduledTopics.add(topic);
     clearTimeout(refreshTimer);
     refreshTimer = setTimeout(() => {
+      refreshTimer = undefined;
       void refresh([...scheduledTopics]);
       scheduledTopics.clear();
     }, REFRESH_DEBOUNCE_MS);
@@ -69,7 +76,24 @@ export const createCache = () => {
     queryClient.setQueryData<Home>(HOME_QUERY_KEY, (home) => home && update(home));
   };
 
-  return { queryClient, refresh, scheduleRefresh, updateHome };
+  return {
+    queryClient,
+    refresh,
+    scheduleRefresh,
+    updateHome,
+    /** `scheduleRefresh`, resolving once that refresh and any that superseded it have finished. */
+    refreshAndWait: (topics: ChangeTopic[]) => {
+      scheduleRefresh(topics);
+      return new Promise<void>((resolve) => idleCallbacks.push(resolve));
+    },
+    /** Replaces a home request that is in flight, as its reply may count a check-in without naming it. */
+    restartHomeFetch: () => {
+      if (queryClient.isFetching({ queryKey: HOME_QUERY_KEY })) scheduleRefresh([]);
+    },
+    /** Fetches the home data unless a request for it is in flight. */
+    refetchHome: () =>
+      void queryClient.refetchQueries({ queryKey: HOME_QUERY_KEY }, { cancelRefetch: false }),
+  };
 };
 
 export type Cache = ReturnType<typeof createCache>;

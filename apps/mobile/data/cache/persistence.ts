@@ -1,23 +1,29 @@
 import { routes } from "@bothways/core/contract/routes";
 import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
-import type { QueryClient } from "@tanstack/react-query";
+import { dehydrate, type DehydrateOptions, type QueryClient } from "@tanstack/react-query";
 import {
   type PersistedClient,
   persistQueryClientRestore,
   persistQueryClientSubscribe,
 } from "@tanstack/react-query-persist-client";
 
+import { ignoreError } from "@/lib/errors";
 import type { KeyValueStorage } from "@/lib/stores/keyValueStorage";
 
 import { trimPages } from "./pages";
 import { HOME_QUERY_KEY } from "./queryKeys";
 
-const CACHE_KEY = "queryCache";
+export const CACHE_STORAGE_KEY = "queryCache";
 const CACHE_FORMAT_VERSION = 1;
 const WRITE_INTERVAL_MS = 250;
 
 // At three UTF-8 bytes a code unit, this stays under the 2 MB that Android can read back from one entry.
 const MAX_CACHE_CODE_UNITS = 600_000;
+
+const dehydrateOptions: DehydrateOptions = {
+  shouldDehydrateQuery: ({ queryKey, state }) =>
+    state.data !== undefined && String(queryKey[0]) in routes,
+};
 
 type PersistedQuery = PersistedClient["clientState"]["queries"][number];
 
@@ -62,35 +68,25 @@ export const persistCache = async (
   queryClient: QueryClient,
   { storage, userId }: { storage: KeyValueStorage; userId: string },
 ) => {
-  let isStopped = false;
+  const buster = `${CACHE_FORMAT_VERSION}:${userId}`;
   const persister = createAsyncStoragePersister({
-    key: CACHE_KEY,
+    storage,
+    key: CACHE_STORAGE_KEY,
     throttleTime: WRITE_INTERVAL_MS,
     serialize: serializeWithinLimit,
-    storage: {
-      getItem: (key) => storage.getItem(key),
-      removeItem: (key) => storage.removeItem(key),
-      // A throttled write must not restore the cache after sign-out has deleted it.
-      setItem: (key, value) => (isStopped ? undefined : storage.setItem(key, value)),
-    },
   });
-  const options = { queryClient, persister, buster: `${CACHE_FORMAT_VERSION}:${userId}` };
+  const options = { queryClient, persister, buster, dehydrateOptions, maxAge: Infinity };
 
   // An unreadable cache is deleted by the library, and refetched like a missing one.
-  await persistQueryClientRestore({ ...options, maxAge: Infinity }).catch(() => undefined);
-  const unsubscribe = persistQueryClientSubscribe({
-    ...options,
-    dehydrateOptions: {
-      shouldDehydrateQuery: ({ queryKey, state }) =>
-        state.data !== undefined && String(queryKey[0]) in routes,
-    },
-  });
+  await persistQueryClientRestore(options).catch(ignoreError);
 
   return {
-    stop: () => {
-      isStopped = true;
-      unsubscribe();
+    stop: persistQueryClientSubscribe(options),
+    /** Saves the cache now, which the throttled persister cannot. Like it, this ignores a failed write. */
+    flush: () => {
+      const clientState = dehydrate(queryClient, dehydrateOptions);
+      const json = serializeWithinLimit({ buster, timestamp: Date.now(), clientState });
+      return storage.setItem(CACHE_STORAGE_KEY, json).catch(ignoreError);
     },
-    deleteStoredCache: persister.removeClient,
   };
 };

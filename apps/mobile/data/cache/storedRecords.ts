@@ -3,7 +3,6 @@ import type { CheckIn } from "@bothways/core/contract/checkIns";
 import type { Message } from "@bothways/core/contract/messages";
 import type { QueryKey } from "@tanstack/react-query";
 
-import { isUnconfirmedCheckIn, type QueueItem } from "../queue/item";
 import { addToWeekCounts, mergeNewestFirst } from "../queue/overlay";
 import type { Cache } from "./cache";
 import { type ListData, mapPageItems } from "./pages";
@@ -46,9 +45,9 @@ export const updateCachedCheckIn = (cache: Cache, id: string, changes: Partial<C
   }));
 };
 
-const addSentCheckIn = (cache: Cache, checkIn: CheckIn, item: QueueItem) => {
+const addSentCheckIn = (cache: Cache, checkIn: CheckIn) => {
   cache.scheduleRefresh(["checkIns", "goals"]);
-  if (isUnconfirmedCheckIn(item)) cache.updateHome((home) => addToWeekCounts(home, [checkIn]));
+  cache.updateHome((home) => addToWeekCounts(home, [checkIn]));
   addToList(cache, getQueryKey("listCheckIns", { query: {} }), checkIn);
   addToList(cache, getQueryKey("listCheckIns", { query: { userId: checkIn.userId } }), checkIn);
   cache.queryClient.setQueriesData(
@@ -65,6 +64,6 @@ export const addSentMessage = (cache: Cache, message: Message) => {
   if (message.checkInId) updateCachedCheckIn(cache, message.checkInId, { isCheered: true });
 };
 
-/** Caches the server's `record` for the queue's `item`. */
-export const addSentRecord = (cache: Cache, record: CheckIn | Message, item: QueueItem) =>
-  "goalId" in record ? addSentCheckIn(cache, record, item) : addSentMessage(cache, record);
+/** Caches the server's `record` for an item of the queue. */
+export const addSentRecord = (cache: Cache, record: CheckIn | Message) =>
+  "goalId" in record ? addSentCheckIn(cache, record) : addSentMessage(cache, record);

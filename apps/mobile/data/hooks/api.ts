@@ -7,7 +7,9 @@ import type { ApiClient } from "../api/client";
 import { ON_SCREEN_META } from "../cache/pages";
 import { getQueryKey } from "../cache/queryKeys";
 import { useAccount, useServices } from "../contexts";
-import { fetchHome } from "../fetchHome";
+
+// Change events invalidate a list. Its age matters only for its image URLs, which expire within an hour.
+const LIST_STALE_TIME_MS = 10 * 60_000;
 
 /** Reads a route. A screen that is not in front keeps its data and refetches when it returns. */
 export const useApiQuery = <Name extends RouteName>(name: Name, request: RouteRequest<Name>) => {
@@ -39,6 +41,7 @@ const getListOptions = <Name extends ListRouteName>(
       >,
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,
+    staleTime: LIST_STALE_TIME_MS,
   });
 
 /** Reads a paged route. `items` is undefined until the first page has loaded. */
@@ -68,12 +71,11 @@ export const useApiList = <Name extends ListRouteName>(
  */
 export const useApiWrite = <Name extends RouteName>(name: Name, topics: ChangeTopic[]) => {
   const account = useAccount();
-  const { clock } = useServices();
   return async (request: RouteRequest<Name>) => {
     const response = await account.api.request(name, request);
     const queuedItems = account.queue.getState();
     // Fetched outside the query, which this write's own change event would cancel.
-    const home = await fetchHome(account, clock).catch(() => null);
+    const home = await account.fetchHome().catch(() => null);
     account.cache.scheduleRefresh(topics);
     if (home && queuedItems === account.queue.getState()) account.cache.updateHome(() => home);
     return response;

@@ -1,8 +1,8 @@
 import type { CheckIn } from "@bothways/core/contract/checkIns";
 import type { RouteRequest } from "@bothways/core/contract/routes";
-import { ApiError } from "@bothways/core/errors";
 import { useSyncExternalStore } from "react";
 
+import { hasErrorCode } from "@/lib/errors";
 import { useStore } from "@/lib/stores/useStore";
 
 import { getQueryKey } from "../cache/queryKeys";
@@ -31,7 +31,7 @@ export const useCheckIns = (userId: string | undefined) => {
 export const useCheckIn = (id: string) => {
   const { data, error, refetch } = useApiQuery("getCheckIn", { params: { id } });
   const queued = useQueuedCheckIns().find((entry) => entry.id === id);
-  const isDeleted = !queued && error instanceof ApiError && error.code === "notFound";
+  const isDeleted = !queued && hasErrorCode(error, "notFound");
   const checkIn: CheckInEntry | undefined = queued ?? data;
   return { checkIn, isDeleted, error, refetch };
 };

@@ -9,18 +9,15 @@ import { useStore } from "@/lib/stores/useStore";
 import { getOtherHue } from "@/lib/styles";
 
 import { HOME_QUERY_KEY } from "../cache/queryKeys";
-import { useAccount, useHome, useServices } from "../contexts";
-import { fetchHome } from "../fetchHome";
-import { isUnconfirmedCheckIn } from "../queue/item";
-import { addToWeekCounts } from "../queue/overlay";
+import { useAccount, useHome } from "../contexts";
+import { overlayHome } from "../queue/overlay";
 import { useNow } from "./time";
 
 export const useHomeQuery = (pollIntervalMs?: number) => {
-  const account = useAccount();
-  const { clock } = useServices();
+  const { fetchHome } = useAccount();
   return useQuery({
     queryKey: HOME_QUERY_KEY,
-    queryFn: () => fetchHome(account, clock),
+    queryFn: ({ signal }) => fetchHome(signal),
     refetchInterval: pollIntervalMs,
   });
 };
@@ -28,8 +25,8 @@ export const useHomeQuery = (pollIntervalMs?: number) => {
 /** The value of `HomeContext`: undefined until the home data has been fetched or restored. */
 export const useOverlaidHome = () => {
   const { data, error, refetch } = useHomeQuery();
-  const queuedCheckIns = useStore(useAccount().queue).filter(isUnconfirmedCheckIn);
-  return { home: data && addToWeekCounts(data, queuedCheckIns), error, refetch };
+  const queuedItems = useStore(useAccount().queue);
+  return { home: data && overlayHome(data, queuedItems), error, refetch };
 };
 
 /** False from the moment of expiry, which the server sends no event for. */

@@ -49,15 +49,17 @@ export const useSendMessage = () => {
   return async ({ image, ...content }: MessageContent & { image?: LocalImage }) => {
     if (!partner) throw new ApiError("notYourPartner");
     const imageFileName = image ? await imageStore.saveImage(image).catch(throwSaveFailure) : null;
-    await queue.enqueue(
-      createMessageItem({
-        ...content,
-        id: createId(),
-        toId: partner.id,
-        imageFileName,
-        capturedAt: clock.getNow(),
-      }),
-    );
+    const item = createMessageItem({
+      ...content,
+      id: createId(),
+      toId: partner.id,
+      imageFileName,
+      capturedAt: clock.getNow(),
+    });
+    await queue.enqueue(item).catch(async (error: unknown) => {
+      await queue.deleteUnusedImage(imageFileName);
+      throw error;
+    });
   };
 };
 

@@ -41,6 +41,13 @@ export const addToWeekCounts = (home: Home, checkIns: CountedCheckIn[]): Home =>
   };
 };
 
+const isCountedItem = (item: QueueItem): item is CheckInItem =>
+  item.type === "checkIn" && (item.isStored || !item.refusal);
+
+/** Counts every queued check-in, apart from those that the server has refused. */
+export const overlayHome = (home: Home, items: QueueItem[]) =>
+  addToWeekCounts(home, items.filter(isCountedItem));
+
 const getRecordTime = (record: { at: string } | { sentAt: string }) =>
   "at" in record ? record.at : record.sentAt;
 

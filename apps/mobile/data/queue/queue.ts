@@ -1,10 +1,11 @@
 import type { CheckIn } from "@bothways/core/contract/checkIns";
 import type { Message } from "@bothways/core/contract/messages";
-import { ApiError, ERRORS } from "@bothways/core/errors";
 
+import { hasErrorCode, isRefusal } from "@/lib/errors";
 import { createStore } from "@/lib/stores/store";
 
-import { needsUpload, type QueueItem } from "./item";
+import { loadDeletions } from "./deletions";
+import { isUnconfirmedCheckIn, needsUpload, type QueueItem } from "./item";
 import { type ItemStoreDependencies, loadItemStore } from "./itemStore";
 import { runStep, type StepDependencies } from "./runStep";
 import { createWorker } from "./worker";
@@ -12,86 +13,98 @@ import { createWorker } from "./worker";
 type QueueDependencies = ItemStoreDependencies &
   Omit<StepDependencies, "onUploadProgress"> & {
     runExclusively: (lockName: string, task: () => Promise<void>) => Promise<void>;
-    /** Called when the set of items to send changed without a record being stored. */
-    onItemsChanged: () => void;
-    /** Called with the server's record before its item changes, so that screens never show neither. */
-    onRecordStored: (record: CheckIn | Message, item: QueueItem) => void;
+    /** Awaited before the record's item changes, so that screens always show one of the two. */
+    cacheRecord: (record: CheckIn | Message) => Promise<void>;
   };
 
 /** Loads one user's durable queue of check-ins and messages. It starts sending at the first `resume`. */
 export const loadQueue = async (dependencies: QueueDependencies) => {
-  const { keyPrefix, runExclusively, onItemsChanged, onRecordStored } = dependencies;
-  const items = await loadItemStore(dependencies);
+  const { keyPrefix, runExclusively, cacheRecord, refetchRecords } = dependencies;
+  const [items, deletions] = await Promise.all([
+    loadItemStore({ ...dependencies, keyPrefix: `${keyPrefix}queue/` }),
+    loadDeletions({ ...dependencies, keyPrefix: `${keyPrefix}deletions/` }),
+  ]);
   const uploadProgress = createStore<{ itemId: string; fraction: number } | null>(null);
-  const onUploadProgress = (itemId: string, fraction: number) =>
-    uploadProgress.setState({ itemId, fraction });
-
-  // The user may discard an item while its request is in flight.
-  const updateItem = async (item: QueueItem) => {
-    if (items.hasItem(item.id)) await items.saveItem(item);
+  const stepDependencies: StepDependencies = {
+    ...dependencies,
+    onUploadProgress: (itemId, fraction) => uploadProgress.setState({ itemId, fraction }),
   };
 
-  const handleApiError = async (item: QueueItem, error: ApiError) => {
-    const { code, message } = error;
-    if (code === "mediaNotFound") return updateItem({ ...item, mediaKey: null });
-    if (ERRORS[code].disposition === "refuse")
-      return updateItem({ ...item, refusal: { code, message } });
-    // An item that the server keeps failing on must not block the others.
-    items.moveToEnd(item.id);
+  const handleStepError = async (item: QueueItem, error: unknown) => {
+    if (hasErrorCode(error, "mediaNotFound"))
+      return items.saveProgress({ ...item, mediaKey: null });
+    if (isRefusal(error))
+      return items.saveProgress({ ...item, refusal: { code: error.code, message: error.message } });
+    // The item itself may be the cause of these failures, and it must not block the others.
+    if (needsUpload(item) || hasErrorCode(error, "internal")) items.moveToEnd(item.id);
     throw error;
   };
 
-  const advanceItem = async (knownItem: QueueItem) => {
-    // Another browser tab may have advanced, finished or discarded the item.
-    const item = await items.readStoredItem(knownItem.id);
-    if (!item) return items.deleteItem(knownItem).then(onItemsChanged);
+  const advanceItem = async (id: string) => {
+    const item = await items.confirmItem(id);
+    if (!item) return;
 
     try {
-      const { remainingItem, storedRecord } = await runStep(
-        { ...dependencies, onUploadProgress },
-        item,
-      );
-      if (storedRecord) onRecordStored(storedRecord, item);
-      await (remainingItem ? updateItem(remainingItem) : items.deleteItem(item));
+      const { remainingItem, storedRecord } = await runStep(stepDependencies, item);
+      const isDiscarded = !items.findItem((other) => other.id === id);
+      if (isDiscarded) return;
+      if (storedRecord) await cacheRecord(storedRecord);
+      await (remainingItem ? items.saveProgress(remainingItem) : items.deleteItem(item));
     } catch (error) {
-      if (!(error instanceof ApiError)) throw error;
-      await handleApiError(item, error);
+      await handleStepError(item, error);
     } finally {
       if (needsUpload(item)) uploadProgress.setState(null);
     }
   };
 
-  // Uploads have a worker of their own, so a slow or rate-limited photo never delays a check-in.
-  const workers = [false, true].map((handlesUploads) =>
-    createWorker(async () => {
-      const item = items
-        .getState()
-        .find((other) => !other.refusal && needsUpload(other) === handlesUploads);
-      if (!item) return false;
-      await runExclusively(keyPrefix + item.id, () => advanceItem(item));
-      resume();
-      return true;
-    }),
-  );
-
-  const resume = (): void => {
-    for (const worker of workers) worker.wake();
+  /** Runs one step of the first item that does, or does not, need an upload. False if there is none. */
+  const advanceNextItem = async ({ isUpload }: { isUpload: boolean }): Promise<boolean> => {
+    const id = items.findItem((item) => !item.refusal && needsUpload(item) === isUpload)?.id;
+    if (id === undefined) return false;
+    await runExclusively(keyPrefix + id, () => advanceItem(id));
+    const remainingItem = items.findItem((item) => item.id === id);
+    if (remainingItem) wakeWorker(remainingItem);
+    return true;
   };
+
+  const sendNextDeletion = async () => {
+    const id = deletions.getNextId();
+    if (id === undefined) return false;
+    await runExclusively(keyPrefix + id, () => deletions.sendDeletion(id));
+    void refetchRecords();
+    return true;
+  };
+
+  // Uploads have a worker of their own, so a slow or rate-limited photo never delays a check-in.
+  const uploadWorker = createWorker(() => advanceNextItem({ isUpload: true }));
+  const recordWorker = createWorker(
+    async () => (await advanceNextItem({ isUpload: false })) || sendNextDeletion(),
+  );
+  const wakeWorker = (item: QueueItem) => (needsUpload(item) ? uploadWorker : recordWorker).wake();
 
   return {
     getState: items.getState,
     subscribe: items.subscribe,
+    applyExternalWrite: items.applyExternalWrite,
+    deleteUnusedImage: items.deleteUnusedImage,
     uploadProgress,
-    resume,
     /** Adds a new item, or retries a refused one. Resolves once it is durable. */
     enqueue: async (item: QueueItem) => {
       await items.saveItem({ ...item, refusal: null });
-      onItemsChanged();
-      resume();
+      wakeWorker(item);
     },
-    discard: (item: QueueItem) => items.deleteItem(item).then(onItemsChanged),
+    discard: async (item: QueueItem) => {
+      if (isUnconfirmedCheckIn(item)) await deletions.addDeletion(item.id);
+      await items.deleteItem(item);
+      recordWorker.wake();
+    },
+    resume: () => {
+      recordWorker.wake();
+      uploadWorker.wake();
+    },
     stop: () => {
-      for (const worker of workers) worker.stop();
+      recordWorker.stop();
+      uploadWorker.stop();
     },
   };
 };

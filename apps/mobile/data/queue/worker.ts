@@ -20,7 +20,8 @@ export const createWorker = (processNext: () => Promise<boolean>) => {
     if (isStopped || (apiError && ERRORS[apiError.code].disposition === "wait" && !wasWoken))
       return;
 
-    failureCount += 1;
+    // A wake during the failed attempt, such as a reconnect, starts the back-off again.
+    failureCount = wasWoken ? 1 : failureCount + 1;
     const retryAfterMs = secondsToMilliseconds(apiError?.retryAfterSeconds ?? 0);
     isRateLimited = retryAfterMs > 0;
     retryTimer = setTimeout(

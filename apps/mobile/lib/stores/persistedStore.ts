@@ -1,5 +1,6 @@
 import type { z } from "zod";
 
+import { ignoreError } from "../errors";
 import { type KeyValueStorage, parseJson } from "./keyValueStorage";
 import { createStore } from "./store";
 
@@ -27,7 +28,7 @@ export const loadPersistedStore = async <State extends object>({
     /** Applies `changes` at once. The promise resolves when the write has finished. */
     update: (changes: Partial<State>) => {
       setState({ ...getState(), ...changes });
-      return storage.setItem(key, JSON.stringify(getState())).catch(() => undefined);
+      return storage.setItem(key, JSON.stringify(getState())).catch(ignoreError);
     },
   };
 };
