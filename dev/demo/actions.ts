@@ -12,7 +12,7 @@ import {
 import { type DrawingName, type PaletteName, renderDrawing, renderLandscape } from "./images";
 
 type GoalFields = Omit<RouteRequest<"createGoal">["body"], "id">;
-type MessageFields = Omit<RouteRequest<"sendMessage">["body"], "id" | "toId">;
+type MessageFields = Omit<RouteRequest<"sendMessage">["body"], "id" | "toId"> & { id?: string };
 type GiftFields = { text: string; hint: string };
 
 /** Returns what one demo partner can do. Every action is a request to the real API. */
@@ -60,8 +60,8 @@ export const createDemoActions = (user: TestUser, partner: TestUser) => {
       await sendMessage({ kind: "cheer", text, checkInId: partnerLatestCheckIn?.id });
     },
     sendNudge: (text: string) => sendMessage({ kind: "nudge", text }),
-    sendDrawing: async (name: DrawingName) =>
-      sendMessage({ kind: "drawing", mediaKey: await uploadDrawing(name) }),
+    sendDrawing: async (name: DrawingName, id: string = randomUUID()) =>
+      sendMessage({ id, kind: "drawing", mediaKey: await uploadDrawing(name) }),
     sendPicture: async (text: string, palette: PaletteName) =>
       sendMessage({ kind: "picture", text, mediaKey: await uploadPhoto(palette) }),
     wrapNote: (fields: GiftFields) => wrapGift(user, { ...fields, type: "note" }),

@@ -1,6 +1,7 @@
 import { addCalendarDays, addCalendarWeeks, getWeekStart } from "@bothways/core/calendar/dates";
 import { getInstant, getLocalDate } from "@bothways/core/calendar/zones";
 import { UserEntity } from "@bothways/db/entities/accounts";
+import { MessageEntity } from "@bothways/db/entities/messages";
 import { createHttpApp } from "@bothways/server/http/app";
 import { createUserContext } from "@bothways/server/userContext";
 import { deleteAccount } from "@bothways/server/users/service";
@@ -17,7 +18,9 @@ import { listDemoWeeks, PAST_WEEK_COUNT, WEEKDAYS } from "./history";
 
 export const DEMO_EMAILS = ["alex@demo.example", "sam@demo.example"] as const;
 
-const UNREAD_MESSAGE_AGE_MINUTES = 2;
+// The id is fixed, so that the message's presence shows that the history is complete.
+const LAST_MESSAGE_ID = "00000000-0000-4000-8000-000000000001";
+const LAST_MESSAGE_AGE_MINUTES = 2;
 
 /** Replays the history up to the backend's time, through a second API whose clock only this function moves. */
 const replayHistory = async ({ context, mailbox }: Backend, timezone: string) => {
@@ -58,27 +61,28 @@ const replayHistory = async ({ context, mailbox }: Backend, timezone: string) =>
       }
     }
 
-    now = max([now, subMinutes(endTime, UNREAD_MESSAGE_AGE_MINUTES)]);
+    now = max([now, subMinutes(endTime, LAST_MESSAGE_AGE_MINUTES)]);
     await alex.readMessages();
     await sam.readMessages();
-    await sam.sendDrawing("heart");
+    await sam.sendDrawing("heart", LAST_MESSAGE_ID);
   } finally {
     listener.close();
   }
 };
 
-/** Creates Alex and Sam with their history, unless they are already a couple. */
+/** Creates Alex and Sam with their history, unless they have it and are still that couple. */
 export const ensureDemoCouple = (backend: Backend, timezone: string) =>
   // The timer would settle the couple at the present time while its past is still being written.
   backend.jobRunner.pauseDuring(async () => {
     const { context } = backend;
-    const findUser = (email: string) => context.database.manager.findOneBy(UserEntity, { email });
+    const { manager } = context.database;
 
-    const [alex, sam] = await Promise.all(DEMO_EMAILS.map(findUser));
-    if (alex?.coupleId && alex.coupleId === sam?.coupleId) return;
+    const alex = await manager.findOneBy(UserEntity, { email: DEMO_EMAILS[0] });
+    const lastMessage = await manager.findOneBy(MessageEntity, { id: LAST_MESSAGE_ID });
+    if (alex?.coupleId && alex.coupleId === lastMessage?.coupleId) return;
 
     for (const email of DEMO_EMAILS) {
-      const user = await findUser(email);
+      const user = await manager.findOneBy(UserEntity, { email });
       if (user) await deleteAccount(createUserContext(context, { ...user, partnerId: null }));
     }
     await replayHistory(backend, timezone);

@@ -60,7 +60,7 @@ const PageContent = ({ state }: { state: PageState }) => {
                 framesByOrigin.current[phone.origin] = frame;
               }}
             />
-            <div className="flex max-w-72 min-w-0 flex-1 flex-col gap-3 pt-4">
+            <div className="flex max-w-72 min-w-0 flex-1 flex-col gap-3">
               <LockScreen
                 phone={phone}
                 now={state.now}

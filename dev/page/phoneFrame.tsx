@@ -12,7 +12,7 @@ const BuildingScreen = () => (
     </span>
     <p className="text-lg font-semibold">Building the app</p>
     <p className="text-muted-foreground">
-      The first time takes a minute or two. Your terminal shows the progress.
+      The first time takes a minute or two. After that it takes seconds.
     </p>
   </div>
 );
@@ -23,14 +23,14 @@ export const PhoneFrame = ({ title, initialUrl, ref }: PhoneFrameProps) => {
   const [src] = useState(initialUrl);
   const [hasLoaded, setHasLoaded] = useState(false);
   return (
-    <div className="relative box-content w-[calc(390px*var(--phone-scale))] shrink-0 overflow-hidden rounded-[36px] border-6 border-primary bg-background pt-4 pb-2 dark:border-muted">
+    <div className="relative box-content w-[calc(390px*var(--phone-scale))] shrink-0 overflow-clip rounded-[36px] border-6 border-primary bg-background pt-4 pb-2 dark:border-muted">
       <iframe
         ref={ref}
         title={title}
         src={src}
         allow="camera; clipboard-read; clipboard-write"
         onLoad={() => setHasLoaded(true)}
-        className="size-[calc(100%/var(--phone-scale))] origin-top-left scale-(--phone-scale)"
+        className="size-[calc(100%/var(--phone-scale))] origin-top-left transform-[scale(var(--phone-scale))]"
       />
       {!hasLoaded && <BuildingScreen />}
     </div>

@@ -68,12 +68,13 @@ const readPhoneState = async (
     .filter(({ to }) => (originsByEmail.get(to) ?? origin) === origin)
     .slice(0, MAX_MAILS_PER_PHONE)
     .map((mail) => toMailItem(context, mail));
+  const items = (await Promise.all([...invites, ...mails])).filter((item) => item !== null);
 
   return {
     origin,
     user: user && { displayName: user.displayName, hue: user.hue },
     notices: user?.pushToken ? pushRecorder.listNotices(user.pushToken) : [],
-    inbox: (await Promise.all([...invites, ...mails])).filter((item) => item !== null),
+    inbox: items.filter((item, index) => item.isUsable || index === 0),
   };
 };
 

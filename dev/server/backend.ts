@@ -16,6 +16,9 @@ import { prepareDatabase } from "./database";
 import { startJobRunner } from "./jobRunner";
 import { startClearableMailbox } from "./mailbox";
 
+// Small, so that several servers fit in PostgreSQL's default of 100 connections.
+const DATABASE_POOL_SIZE = 5;
+
 type BackendOptions = Omit<ServerSettings, "secretKey"> & {
   mediaDirectory: string;
   appleClient?: AppleClient;
@@ -47,6 +50,7 @@ export const startBackend = async ({
   const { app, context, close } = await createServer({
     settings: {
       ...settings,
+      databasePoolSize: DATABASE_POOL_SIZE,
       secretKey: "secret key for development",
       termsUrl: legalUrl,
       privacyUrl: legalUrl,
