@@ -12,6 +12,7 @@ import { CheckInEntity } from "@bothways/db/entities/activity";
 import { GiftEntity } from "@bothways/db/entities/gifts";
 import { MediaEntity, type MediaRecord } from "@bothways/db/entities/media";
 import { MessageEntity } from "@bothways/db/entities/messages";
+import pLimit from "p-limit";
 import type { EntityManager } from "typeorm";
 
 import type { ServerContext, UserContext } from "../context";
@@ -19,11 +20,15 @@ import { deleteMediaFiles, MEDIA_VARIANTS, readMediaFile, writeMediaFiles } from
 import { processImage } from "./processImage";
 import { isGrantValid } from "./signedUrls";
 
+// sharp shares libuv's four threads with file reads and DNS look-ups, which must not queue behind it.
+const MAX_CONCURRENT_IMAGES = 2;
+const limitImageWork = pLimit(MAX_CONCURRENT_IMAGES);
+
 export const storeUpload = async (
   { database: { manager }, now, storage, viewer }: UserContext,
   upload: Buffer,
 ) => {
-  const { format, files } = await processImage(upload);
+  const { format, files } = await limitImageWork(processImage, upload);
   const key = randomUUID();
   // The row is written first, so that the sweep finds the files of an upload that fails halfway.
   await manager.insert(MediaEntity, {
