@@ -6,6 +6,7 @@ import { useEffect } from "react";
 
 import { showToast } from "@/components/ui/toast";
 import { useAccount, useHome, useServices } from "@/data/contexts";
+import { useHasMembership } from "@/data/hooks/home";
 import { useStore } from "@/lib/stores/useStore";
 
 import type { StackParams } from "./routes";
@@ -52,13 +53,18 @@ export const useNotices = (isSetupComplete: boolean) => {
   const navigation = useNavigation();
   const { push } = useServices();
   const { cache } = useAccount();
+  const { me, gifts } = useHome();
+  const canWrapGift =
+    useHasMembership() && !gifts.some((gift) => gift.giverId === me.id && gift.goalId === null);
 
   useEffect(
     () =>
       push?.onReceive(({ notice, wasTapped }) => {
         void cache.refresh();
-        if (wasTapped && isSetupComplete) openNoticeTarget(navigation, notice.target);
+        if (!wasTapped || !isSetupComplete) return;
+        const isOutdated = notice.target.screen === "wrapGift" && !canWrapGift;
+        openNoticeTarget(navigation, isOutdated ? { screen: "us" } : notice.target);
       }),
-    [cache, isSetupComplete, navigation, push],
+    [cache, canWrapGift, isSetupComplete, navigation, push],
   );
 };

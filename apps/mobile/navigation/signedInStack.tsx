@@ -41,7 +41,8 @@ import { Stack } from "./routes";
 import { renderScreenLayout } from "./screenLayout";
 
 const SHEET_OPTIONS: NativeStackNavigationOptions = {
-  presentation: "transparentModal",
+  // On iOS a plain transparent modal would cover the toasts, which belong to the root view.
+  presentation: "containedTransparentModal",
   animation: "fade",
   animationDuration: MOTION_DURATION_MS,
 };

@@ -6,7 +6,7 @@ import { CheerBadge, CheerButton } from "@/components/checkIns/cheer";
 import { formatCheckInTime, formatCheckInTitle } from "@/components/checkIns/wording";
 import { QueryFallback } from "@/components/error/queryFallback";
 import { SubmitButton } from "@/components/form/submitButton";
-import { useFinishScreen } from "@/components/form/useDiscardGuard";
+import { useFinishScreen } from "@/components/form/useFinishScreen";
 import { ExpandablePicture } from "@/components/media/expandablePicture";
 import { useMemberAction } from "@/components/membership/useMemberAction";
 import { Avatar } from "@/components/people/avatar";

@@ -2,7 +2,8 @@ import { useState } from "react";
 
 import { DrawingPage } from "@/components/drawing/drawingPage";
 import type { Stroke } from "@/components/drawing/strokes";
-import { useDiscardGuard, useFinishScreen } from "@/components/form/useDiscardGuard";
+import { useDiscardGuard } from "@/components/form/useDiscardGuard";
+import { useFinishScreen } from "@/components/form/useFinishScreen";
 import { useComposer } from "@/components/messages/useComposer";
 import { usePartnerName } from "@/data/hooks/home";
 import type { LocalImage } from "@/lib/localImage";

@@ -5,7 +5,8 @@ import { z } from "zod";
 
 import { SubmitButton } from "@/components/form/submitButton";
 import { TextField } from "@/components/form/textField";
-import { useDiscardGuard, useFinishScreen } from "@/components/form/useDiscardGuard";
+import { useDiscardGuard } from "@/components/form/useDiscardGuard";
+import { useFinishScreen } from "@/components/form/useFinishScreen";
 import { getTextFieldProps, useSchemaForm } from "@/components/form/useSchemaForm";
 import { PhotoField, useIsPickingPhoto } from "@/components/media/photoField";
 import { Sheet } from "@/components/ui/sheet";

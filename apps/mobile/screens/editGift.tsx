@@ -1,4 +1,4 @@
-import { useFinishScreen } from "@/components/form/useDiscardGuard";
+import { useFinishScreen } from "@/components/form/useFinishScreen";
 import { GiftForm } from "@/components/gifts/giftForm";
 import { LoadedGift } from "@/components/gifts/loadedGift";
 import type { ScreenProps } from "@/navigation/routes";

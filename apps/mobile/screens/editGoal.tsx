@@ -5,7 +5,8 @@ import { useNavigation } from "@react-navigation/native";
 import { useStore } from "@tanstack/react-form";
 
 import { SubmitButton } from "@/components/form/submitButton";
-import { useDiscardGuard, useFinishScreen } from "@/components/form/useDiscardGuard";
+import { useDiscardGuard } from "@/components/form/useDiscardGuard";
+import { useFinishScreen } from "@/components/form/useFinishScreen";
 import { getTextFieldProps, useSchemaForm } from "@/components/form/useSchemaForm";
 import { CurrentGoal } from "@/components/goals/currentGoal";
 import { EndGoalButton } from "@/components/goals/endGoalButton";

@@ -2,7 +2,7 @@ import { routes } from "@bothways/core/contract/routes";
 import { INVITE_CODE_LENGTH } from "@bothways/core/limits";
 
 import { CodeField } from "@/components/form/codeField";
-import { useFinishScreen } from "@/components/form/useDiscardGuard";
+import { useFinishScreen } from "@/components/form/useFinishScreen";
 import { getTextFieldProps, useSchemaForm } from "@/components/form/useSchemaForm";
 import { Button } from "@/components/ui/button";
 import { Screen } from "@/components/ui/screen";

@@ -3,18 +3,19 @@ import { formatGoalTitle } from "@bothways/core/text/phrases";
 import { useNavigation } from "@react-navigation/native";
 import { useMutation } from "@tanstack/react-query";
 import { useEffect, useState } from "react";
-import { View } from "react-native";
+import { Pressable } from "react-native";
 import Animated, { ZoomIn } from "react-native-reanimated";
 
 import { SubmitButton } from "@/components/form/submitButton";
 import { GiftContent } from "@/components/gifts/giftContent";
 import { LoadedGift } from "@/components/gifts/loadedGift";
-import { UnwrappingStage, useUnwrapping } from "@/components/gifts/unwrappingStage";
-import { CONFETTI_BAND_HEIGHT } from "@/components/gifts/unwrappingTimeline";
+import { GIFT_BOX_AREA_HEIGHT, UnwrappingStage } from "@/components/gifts/unwrappingStage";
+import { useUnwrapping } from "@/components/gifts/useUnwrapping";
 import { GoAgainButton } from "@/components/goals/goAgainButton";
 import { describeGoalResult } from "@/components/goals/wording";
 import { useMemberAction } from "@/components/membership/useMemberAction";
 import { Button } from "@/components/ui/button";
+import { ButtonPair } from "@/components/ui/buttonPair";
 import { Screen } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
 import { useApiQuery } from "@/data/hooks/api";
@@ -35,7 +36,7 @@ const GoalSummary = ({ goalId }: { goalId: string }) => {
 
 const RepeatGoalButton = ({ goalId }: { goalId: string }) => {
   const goal = useApiQuery("getGoal", { params: { id: goalId } }).data;
-  return goal ? <GoAgainButton goal={goal} variant="outline" className="min-w-[46%] grow" /> : null;
+  return goal ? <GoAgainButton goal={goal} variant="outline" /> : null;
 };
 
 const OpenedGiftActions = ({ gift }: { gift: ReadableGift }) => {
@@ -54,15 +55,14 @@ const OpenedGiftActions = ({ gift }: { gift: ReadableGift }) => {
           thanks.mutate({ kind: "cheer", text: "Thank you for my gift!" }),
         )}
       />
-      <View className="flex-row flex-wrap gap-2">
+      <ButtonPair>
         <Button
           variant="outline"
           label="See the hints"
           onPress={() => navigation.navigate("Hints", { giftId: gift.id })}
-          className="min-w-[46%] grow"
         />
         {gift.goalId !== null && <RepeatGoalButton goalId={gift.goalId} />}
-      </View>
+      </ButtonPair>
     </>
   );
 };
@@ -95,13 +95,21 @@ const Reveal = ({ gift }: { gift: ReadableGift }) => {
         )
       }
     >
-      <UnwrappingStage progress={progress} hue={giver.hue} />
-      <View className="gap-0.5" style={{ marginTop: CONFETTI_BAND_HEIGHT }}>
+      <UnwrappingStage progress={progress} hue={giver.hue}>
         <Text variant="title" className="text-center">
           {giver.name} wrapped this for you
         </Text>
         {gift.goalId !== null && <GoalSummary goalId={gift.goalId} />}
-      </View>
+      </UnwrappingStage>
+      {phase !== "open" && (
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          disabled={phase === "unwrapping"}
+          onPress={withMembership(unwrap)}
+          style={{ height: GIFT_BOX_AREA_HEIGHT }}
+        />
+      )}
       {phase === "open" && (
         <Animated.View entering={gift.status === "opened" ? undefined : ZoomIn}>
           <GiftContent

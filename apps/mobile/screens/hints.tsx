@@ -4,6 +4,7 @@ import { TEXT_LIMITS } from "@bothways/core/limits";
 import { useStore } from "@tanstack/react-form";
 import { useMutation } from "@tanstack/react-query";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { z } from "zod";
 
 import { SubmitButton } from "@/components/form/submitButton";
@@ -90,7 +91,11 @@ export const HintsScreen = ({
     : `You can ask ${partnerName} for one hint a day.`;
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-useSafeAreaInsets().bottom}
+      style={{ flex: 1 }}
+    >
       <FixedScreen
         title="Hints"
         description={wrappedGift && description}

@@ -1,4 +1,6 @@
 import { InviteCard } from "@/components/couple/inviteCard";
+import { SetupLinks } from "@/components/couple/setupLinks";
+import { UnpairedBanner } from "@/components/couple/unpairedBanner";
 import { Button } from "@/components/ui/button";
 import { Screen } from "@/components/ui/screen";
 import { useAccount, useHome } from "@/data/contexts";
@@ -14,12 +16,16 @@ export const InviteScreen = ({ navigation }: ScreenProps<"Invite">) => {
       title="Invite your partner"
       description="Send them the code. You can carry on while you wait."
       footer={
-        <Button
-          label="Continue"
-          onPress={() => onboarding.update({ invitedCoupleId: couple.id })}
-        />
+        <>
+          <Button
+            label="Continue"
+            onPress={() => onboarding.update({ invitedCoupleId: couple.id })}
+          />
+          <SetupLinks />
+        </>
       }
     >
+      <UnpairedBanner />
       <InviteCard couple={couple} />
       <Button
         variant="ghost"

@@ -3,7 +3,7 @@ import { formatCount } from "@bothways/core/text/phrases";
 import { useState } from "react";
 
 import { SubmitButton } from "@/components/form/submitButton";
-import { useFinishScreen } from "@/components/form/useDiscardGuard";
+import { useFinishScreen } from "@/components/form/useFinishScreen";
 import { useSchemaForm } from "@/components/form/useSchemaForm";
 import { CurrentGoal } from "@/components/goals/currentGoal";
 import { GoalHeader } from "@/components/goals/goalHeader";

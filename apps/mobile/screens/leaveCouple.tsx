@@ -2,12 +2,12 @@ import { IrreversibleAction } from "@/components/settings/irreversibleAction";
 import type { Fact } from "@/components/ui/factList";
 import { useHome } from "@/data/contexts";
 import { useApiWrite } from "@/data/hooks/api";
-import { useHwithMembershipship, usePartnerName } from "@/data/hooks/home";
+import { useHasMembership, usePartnerName } from "@/data/hooks/home";
 
 export const LeaveCoupleScreen = () => {
   const { me, partner, couple } = useHome();
   const partnerName = usePartnerName();
-  const hwithMembershipship = useHwithMembershipship();
+  const hasMembership = useHasMembership();
   const leaveCouple = useApiWrite("leaveCouple", ["couple"]);
   if (!couple) return null;
 
@@ -24,7 +24,7 @@ export const LeaveCoupleScreen = () => {
       text: "Your current goal ends. Gifts that haven't been opened go back to whoever wrapped them.",
     },
   ];
-  if (hwithMembershipship) {
+  if (hasMembership) {
     consequences.push({
       icon: "credit-card",
       text: `The membership stays with ${couple.membershipOwnerId === me.id ? "you" : partnerName}.`,

@@ -6,13 +6,13 @@ import { Button } from "@/components/ui/button";
 import { Row, RowGroup } from "@/components/ui/rows";
 import { Screen } from "@/components/ui/screen";
 import { useServices } from "@/data/contexts";
-import { useHwithMembershipship } from "@/data/hooks/home";
+import { useHasMembership } from "@/data/hooks/home";
 import { useStoreStatus } from "@/data/hooks/membership";
 import type { ScreenProps } from "@/navigation/routes";
 
 export const MembershipScreen = ({ navigation }: ScreenProps<"Membership">) => {
   const { membership } = useServices();
-  const hwithMembershipship = useHwithMembershipship();
+  const hasMembership = useHasMembership();
   const managementUrl = useStoreStatus()?.managementUrl;
 
   return (
@@ -22,13 +22,13 @@ export const MembershipScreen = ({ navigation }: ScreenProps<"Membership">) => {
     >
       <RowGroup>
         <Row
-          icon={hwithMembershipship ? "check-circle" : "lock"}
-          label={hwithMembershipship ? "Active" : "Not active"}
+          icon={hasMembership ? "check-circle" : "lock"}
+          label={hasMembership ? "Active" : "Not active"}
           description={useMembershipSummary()}
         />
       </RowGroup>
       <View className="gap-2">
-        {!hwithMembershipship && (
+        {!hasMembership && (
           <Button label="See the plans" onPress={() => navigation.navigate("Renew")} />
         )}
         {managementUrl ? (

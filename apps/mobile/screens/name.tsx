@@ -3,7 +3,7 @@ import { z } from "zod";
 
 import { SubmitButton } from "@/components/form/submitButton";
 import { TextField } from "@/components/form/textField";
-import { useFinishScreen } from "@/components/form/useDiscardGuard";
+import { useFinishScreen } from "@/components/form/useFinishScreen";
 import { getTextFieldProps, useSchemaForm } from "@/components/form/useSchemaForm";
 import { useSignOut } from "@/components/settings/useSignOut";
 import { Screen } from "@/components/ui/screen";

@@ -9,7 +9,7 @@ import { useEffect } from "react";
 import { WhenField } from "@/components/checkIns/whenField";
 import { SubmitButton } from "@/components/form/submitButton";
 import { TextField } from "@/components/form/textField";
-import { useFinishScreen } from "@/components/form/useDiscardGuard";
+import { useFinishScreen } from "@/components/form/useFinishScreen";
 import { PhotoField, useIsPickingPhoto } from "@/components/media/photoField";
 import { Sheet } from "@/components/ui/sheet";
 import { useAccount, useHome } from "@/data/contexts";

@@ -6,7 +6,8 @@ import { useStore } from "@tanstack/react-form";
 import { useEffect, useState } from "react";
 
 import { SubmitButton } from "@/components/form/submitButton";
-import { useDiscardGuard, useFinishScreen } from "@/components/form/useDiscardGuard";
+import { useDiscardGuard } from "@/components/form/useDiscardGuard";
+import { useFinishScreen } from "@/components/form/useFinishScreen";
 import { getTextFieldProps, useSchemaForm } from "@/components/form/useSchemaForm";
 import { LengthField } from "@/components/goals/lengthField";
 import { NewGoalStart } from "@/components/goals/newGoalStart";

@@ -11,7 +11,7 @@ import { type Fact, FactList } from "@/components/ui/factList";
 import { Screen } from "@/components/ui/screen";
 import { useHome, useServices } from "@/data/contexts";
 import { useClientConfig } from "@/data/hooks/api";
-import { useHwithMembershipship, useHomeQuery } from "@/data/hooks/home";
+import { useHasMembership, useHomeQuery } from "@/data/hooks/home";
 import type { ScreenProps } from "@/navigation/routes";
 
 // The partner's purchase clears this screen even where the event stream is blocked.
@@ -41,12 +41,12 @@ const Plans = () => {
 export const PaywallScreen = ({ navigation, route }: ScreenProps<"Paywall" | "Renew">) => {
   const { me, partner, couple } = useHome();
   const isRenewal = route.name === "Renew";
-  const hwithMembershipship = useHwithMembershipship();
+  const hasMembership = useHasMembership();
   useHomeQuery(POLL_INTERVAL_MS);
 
   useEffect(() => {
-    if (isRenewal && hwithMembershipship) navigation.goBack();
-  }, [hwithMembershipship, isRenewal, navigation]);
+    if (isRenewal && hasMembership) navigation.goBack();
+  }, [hasMembership, isRenewal, navigation]);
 
   return (
     <Screen

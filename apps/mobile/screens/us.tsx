@@ -4,6 +4,7 @@ import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { useEffect, useRef } from "react";
 
 import { InviteCard } from "@/components/couple/inviteCard";
+import { UnpairedBanner } from "@/components/couple/unpairedBanner";
 import { LapseBanner } from "@/components/membership/lapseBanner";
 import { ConnectionBanner } from "@/components/queue/connectionBanner";
 import { RefusedItemCard } from "@/components/queue/refusedItemCard";
@@ -15,7 +16,7 @@ import { OwnGoalCard } from "@/components/us/ownGoalCard";
 import { PartnerCards } from "@/components/us/partnerCards";
 import { MessagesButton, UnreadMessage } from "@/components/us/unreadMessage";
 import { useAccount, useHome } from "@/data/contexts";
-import { useCurrentGoals, useHwithMembershipship, useUnlockedGift } from "@/data/hooks/home";
+import { useCurrentGoals, useHasMembership, useUnlockedGift } from "@/data/hooks/home";
 import { useToday } from "@/data/hooks/time";
 import { formatWeekRange } from "@/lib/formatDates";
 
@@ -24,15 +25,14 @@ const useGiftRevealPrompt = () => {
   const navigation = useNavigation();
   const giftId = useUnlockedGift()?.id;
   const isFocused = useIsFocused();
-  const hwithMembershipship = useHwithMembershipship();
+  const hasMembership = useHasMembership();
   const presentedGiftIdRef = useRef<string>(undefined);
 
   useEffect(() => {
-    if (!giftId || !isFocused || !hwithMembershipship || presentedGiftIdRef.current === giftId)
-      return;
+    if (!giftId || !isFocused || !hasMembership || presentedGiftIdRef.current === giftId) return;
     presentedGiftIdRef.current = giftId;
     navigation.navigate("GiftReveal", { giftId });
-  }, [giftId, hwithMembershipship, isFocused, navigation]);
+  }, [giftId, hasMembership, isFocused, navigation]);
 };
 
 /** Reopens the check-in sheet if the app was killed while it was open. */
@@ -61,6 +61,7 @@ export const UsScreen = () => {
     >
       <ConnectionBanner />
       <LapseBanner />
+      <UnpairedBanner />
       <PushDeniedBanner />
       {latestUnreadMessage && <UnreadMessage message={latestUnreadMessage} />}
       <RefusedItemCard />

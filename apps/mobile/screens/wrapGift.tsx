@@ -1,4 +1,4 @@
-import { useFinishScreen } from "@/components/form/useDiscardGuard";
+import { useFinishScreen } from "@/components/form/useFinishScreen";
 import { GiftForm } from "@/components/gifts/giftForm";
 import { Button } from "@/components/ui/button";
 import { showToast } from "@/components/ui/toast";

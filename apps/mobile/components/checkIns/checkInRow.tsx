@@ -26,7 +26,9 @@ export const CheckInRow = ({ checkIn }: { checkIn: CheckInEntry }) => {
         >
           <Avatar userId={checkIn.userId} />
           <View className="flex-1">
-            <Text className="font-semibold">{formatCheckInTitle(checkIn)}</Text>
+            <Text numberOfLines={2} className="font-semibold">
+              {formatCheckInTitle(checkIn)}
+            </Text>
             <Text variant="description" numberOfLines={3}>
               {formatCheckInTime(checkIn)}
               {checkIn.note && ` · ${isolateText(checkIn.note)}`}

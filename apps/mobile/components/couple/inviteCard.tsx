@@ -9,6 +9,7 @@ import { useNow } from "@/data/hooks/time";
 
 import { SubmitButton } from "../form/submitButton";
 import { Button } from "../ui/button";
+import { ButtonPair } from "../ui/buttonPair";
 import { Card } from "../ui/card";
 import { Text } from "../ui/text";
 import { showToast } from "../ui/toast";
@@ -61,22 +62,20 @@ export const InviteCard = ({ couple }: { couple: Couple }) => {
           {couple.inviteCode}
         </Text>
       </View>
-      <View className="flex-row flex-wrap gap-2">
+      <ButtonPair>
         <Button
           variant="outline"
           icon="share"
           label="Share invite"
           onPress={() => shareInvite(couple)}
-          className="grow"
         />
         <Button
           variant="outline"
           icon="copy"
           label="Copy code"
           onPress={() => copyText(couple.inviteCode, "Code copied")}
-          className="grow"
         />
-      </View>
+      </ButtonPair>
     </Card>
   );
 };

@@ -44,7 +44,7 @@ export const TextField = ({
           placeholderTextColor={useColor("muted-foreground")}
           textAlignVertical={inputProps.multiline ? "top" : "center"}
           className={mergeClassNames(
-            "min-h-11 min-w-0 flex-1 rounded-control border px-3 py-2.5 text-[1rem] text-foreground outline-none",
+            "min-h-11 min-w-0 flex-1 rounded-control border px-3 py-2.5 text-[1rem] text-foreground web:outline-none",
             inputProps.multiline && "max-h-60 min-h-20 web:field-sizing-content web:resize-none",
             shownError ? "border-destructive" : "border-border focus:border-primary",
             className,

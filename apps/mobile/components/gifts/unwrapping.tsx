@@ -11,14 +11,14 @@ import {
 import { useColor } from "@/lib/styles";
 
 import { type ConfettiPiece, createConfettiPieces } from "../ui/confettiPieces";
-import { CONFETTI_BAND_HEIGHT, LID_OFF_PROGRESS } from "./unwrappingTimeline";
 
+const LID_OFF_PROGRESS = 0.3;
 const PIECES = createConfettiPieces(36);
 const BOW_PATH =
   "M0 -76C-14 -122 -66 -116 -50 -88C-42 -76 -18 -76 0 -76C14 -122 66 -116 50 -88C42 -76 18 -76 0 -76Z";
 
 type Progress = SharedValue<number>;
-type Size = { width: number; height: number };
+type Scene = { progress: Progress; center: { x: number; y: number }; confettiHeight: number };
 
 const mapProgress = (progress: Progress, inputRange: number[], outputRange: number[]) => {
   "worklet";
@@ -78,20 +78,16 @@ const GiftBox = ({
 /** Flies from the box, at the origin, to its resting position in the band at the top of the screen. */
 const FlyingPiece = ({
   piece,
-  progress,
-  size,
   color,
-}: {
-  piece: ConfettiPiece;
-  progress: Progress;
-  size: Size;
-  color: string;
-}) => {
+  progress,
+  center,
+  confettiHeight,
+}: Scene & { piece: ConfettiPiece; color: string }) => {
   const transform = useDerivedValue(() => {
     const flight = 1 - mapProgress(progress, [LID_OFF_PROGRESS + piece.y * 0.12, 1], [1, 0]) ** 3;
     return [
-      { translateX: (piece.x - 0.5) * (size.width - 24) * flight },
-      { translateY: (8 + piece.y * (CONFETTI_BAND_HEIGHT - 24) - size.height / 2) * flight },
+      { translateX: (piece.x - 0.5) * (center.x * 2 - 24) * flight },
+      { translateY: (8 + piece.y * (confettiHeight - 24) - center.y) * flight },
       { rotate: piece.rotationRadians * flight },
       { scale: Math.min(flight * 4, 1) },
     ];
@@ -103,28 +99,15 @@ const FlyingPiece = ({
   );
 };
 
-export const Unwrapping = ({
-  progress,
-  size,
-  hue,
-}: {
-  progress: Progress;
-  size: Size;
-  hue: Hue;
-}) => {
+export const Unwrapping = ({ hue, ...scene }: Scene & { hue: Hue }) => {
+  const { progress, center } = scene;
   const colors = { first: useColor("first"), second: useColor("second") };
   const ribbonColor = useColor("foreground");
   return (
     <Canvas style={StyleSheet.absoluteFill}>
-      <Group transform={[{ translateX: size.width / 2 }, { translateY: size.height / 2 }]}>
+      <Group transform={[{ translateX: center.x }, { translateY: center.y }]}>
         {PIECES.map((piece) => (
-          <FlyingPiece
-            key={piece.id}
-            piece={piece}
-            progress={progress}
-            size={size}
-            color={colors[piece.hue]}
-          />
+          <FlyingPiece key={piece.id} piece={piece} {...scene} color={colors[piece.hue]} />
         ))}
         <GiftBox progress={progress} color={colors[hue]} ribbonColor={ribbonColor} />
       </Group>

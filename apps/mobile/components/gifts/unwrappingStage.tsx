@@ -1,62 +1,48 @@
 import type { Hue } from "@bothways/core/contract/users";
-import { lazy, Suspense, useState } from "react";
+import { lazy, type PropsWithChildren, Suspense, useState } from "react";
 import { ErrorBoundary } from "react-error-boundary";
-import { View } from "react-native";
-import { Easing, useSharedValue, withSequence, withTiming } from "react-native-reanimated";
+import { type LayoutRectangle, View } from "react-native";
 import type { SharedValue } from "react-native-reanimated";
-import { scheduleOnRN } from "react-native-worklets";
 
-import { playCelebrationHaptic } from "@/lib/haptics";
 import { loadSkia } from "@/lib/platform/skia";
 
-import { CONTENT_SHOWN_PROGRESS, UNWRAP_DURATION_MS } from "./unwrappingTimeline";
+const CONFETTI_HEIGHT = 104;
 
-const STAGE_HEIGHT = 680;
+/** The height of the area under the heading in which the box is drawn. */
+export const GIFT_BOX_AREA_HEIGHT = 360;
 
 const Unwrapping = lazy(async () => {
   await loadSkia();
   return { default: (await import("./unwrapping")).Unwrapping };
 });
 
-/** Runs the unwrapping. With reduced motion, Reanimated finishes each step at once. */
-export const useUnwrapping = (startsOpen: boolean) => {
-  const [phase, setPhase] = useState<"wrapped" | "unwrapping" | "open">(
-    startsOpen ? "open" : "wrapped",
-  );
-  const progress = useSharedValue(startsOpen ? 1 : 0);
+type UnwrappingStageProps = PropsWithChildren<{ progress: SharedValue<number>; hue: Hue }>;
 
-  const unwrap = () => {
-    setPhase("unwrapping");
-    playCelebrationHaptic();
-    const contentDelayMs = UNWRAP_DURATION_MS * CONTENT_SHOWN_PROGRESS;
-    progress.set(
-      withSequence(
-        withTiming(
-          CONTENT_SHOWN_PROGRESS,
-          { duration: contentDelayMs, easing: Easing.linear },
-          () => scheduleOnRN(setPhase, "open"),
-        ),
-        withTiming(1, { duration: UNWRAP_DURATION_MS - contentDelayMs, easing: Easing.linear }),
-      ),
-    );
-  };
-  return { phase, progress, unwrap };
-};
-
-/** The box and confetti, behind the screen's content. If they cannot be drawn, the gift still opens. */
-export const UnwrappingStage = ({ progress, hue }: { progress: SharedValue<number>; hue: Hue }) => {
-  const [size, setSize] = useState<{ width: number; height: number }>();
+/** Draws confetti above the heading in `children` and the box below it. Without Skia, the gift still opens. */
+export const UnwrappingStage = ({ children, ...unwrappingProps }: UnwrappingStageProps) => {
+  const [layout, setLayout] = useState<LayoutRectangle>();
   return (
-    <View
-      aria-hidden
-      pointerEvents="none"
-      className="absolute inset-0"
-      style={{ maxHeight: STAGE_HEIGHT }}
-      onLayout={(event) => setSize(event.nativeEvent.layout)}
-    >
-      <ErrorBoundary fallback={null}>
-        <Suspense>{size && <Unwrapping progress={progress} size={size} hue={hue} />}</Suspense>
-      </ErrorBoundary>
+    <View className="gap-0.5" onLayout={(event) => setLayout(event.nativeEvent.layout)}>
+      {layout && (
+        <View
+          aria-hidden
+          pointerEvents="none"
+          className="absolute inset-x-0 top-0"
+          style={{ height: layout.height + GIFT_BOX_AREA_HEIGHT }}
+        >
+          <ErrorBoundary fallback={null}>
+            <Suspense>
+              <Unwrapping
+                {...unwrappingProps}
+                confettiHeight={CONFETTI_HEIGHT}
+                center={{ x: layout.width / 2, y: layout.height + GIFT_BOX_AREA_HEIGHT / 2 }}
+              />
+            </Suspense>
+          </ErrorBoundary>
+        </View>
+      )}
+      <View style={{ height: CONFETTI_HEIGHT }} />
+      {children}
     </View>
   );
 };

@@ -1,8 +1,9 @@
 import { formatGoalTitle } from "@bothways/core/text/phrases";
 import type { PropsWithChildren } from "react";
-import { Pressable, View } from "react-native";
+import { Pressable, useWindowDimensions, View } from "react-native";
 
 import { usePerson } from "@/data/hooks/home";
+import { mergeClassNames } from "@/lib/styles";
 
 import { Avatar } from "../people/avatar";
 import { Icon } from "../ui/icon";
@@ -15,11 +16,20 @@ type GoalHeaderProps = PropsWithChildren<{
   onEdit?: () => void;
 }>;
 
-const TITLE_CLASS_NAME = "min-h-11 shrink grow basis-32 flex-row items-center gap-2";
+// Past either of these, the title gets a line to itself.
+const MAX_INLINE_FONT_SCALE = 1.3;
+const MAX_INLINE_TITLE_LENGTH = 24;
 
 /** The owner and title of a goal card. `children` are its badges and count. */
 export const GoalHeader = ({ goal, detail, onEdit, children }: GoalHeaderProps) => {
   const owner = usePerson(goal.ownerId);
+  const isLongTitle =
+    useWindowDimensions().fontScale > MAX_INLINE_FONT_SCALE ||
+    goal.title.length > MAX_INLINE_TITLE_LENGTH;
+  const titleClassName = mergeClassNames(
+    "min-h-11 shrink grow flex-row items-center gap-2",
+    isLongTitle ? "basis-full" : "basis-[9rem]",
+  );
   const title = (
     <>
       <Avatar userId={goal.ownerId} />
@@ -44,12 +54,12 @@ export const GoalHeader = ({ goal, detail, onEdit, children }: GoalHeaderProps) 
           role="button"
           aria-label={`Edit ${goal.title}, ${detail}`}
           onPress={onEdit}
-          className={`${TITLE_CLASS_NAME} active:opacity-60`}
+          className={`${titleClassName} active:opacity-60`}
         >
           {title}
         </Pressable>
       ) : (
-        <View className={TITLE_CLASS_NAME}>{title}</View>
+        <View className={titleClassName}>{title}</View>
       )}
       <View className="max-w-full flex-row flex-wrap items-center justify-end gap-2">
         {children}

@@ -17,7 +17,7 @@ export const LengthField = ({
   onChange: (lengthWeeks: number) => void;
 }) => (
   <Field label="For how long">
-    <View className="flex-row items-center justify-between pb-1">
+    <View aria-live="polite" className="flex-row items-center justify-between pb-1">
       <IconButton
         variant="outline"
         icon="minus"
@@ -25,9 +25,7 @@ export const LengthField = ({
         disabled={value <= 1}
         onPress={() => onChange(value - 1)}
       />
-      <Text variant="heading" aria-live="polite">
-        {formatCount(value, "week")}
-      </Text>
+      <Text variant="heading">{formatCount(value, "week")}</Text>
       <IconButton
         variant="outline"
         icon="plus"

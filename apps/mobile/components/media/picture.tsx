@@ -79,6 +79,7 @@ export const Picture = ({
         <Icon name="image" size={20} color="muted-foreground" />
       ) : (
         <Image
+          accessible
           accessibilityLabel={label}
           source={request.uri ? request : null}
           recyclingKey={request.cacheKey}

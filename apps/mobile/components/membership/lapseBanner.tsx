@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 
 import { useHome } from "@/data/contexts";
-import { useHwithMembershipship } from "@/data/hooks/home";
+import { useHasMembership } from "@/data/hooks/home";
 
 import { Banner } from "../ui/banner";
 import { Button } from "../ui/button";
@@ -9,7 +9,7 @@ import { Button } from "../ui/button";
 export const LapseBanner = () => {
   const navigation = useNavigation();
   const { couple } = useHome();
-  if (useHwithMembershipship() || !couple) return null;
+  if (useHasMembership() || !couple) return null;
   return (
     <Banner icon="lock" message="Your membership has ended. Everything is still here to read.">
       <Button variant="ghost" label="Renew" onPress={() => navigation.navigate("Renew")} />

@@ -1,17 +1,17 @@
 import { useNavigation } from "@react-navigation/native";
 
 import { useHome } from "@/data/contexts";
-import { useHwithMembershipship } from "@/data/hooks/home";
+import { useHasMembership } from "@/data/hooks/home";
 
 import { showToast } from "../ui/toast";
 
 /** Returns a wrapper for actions that need a membership. Without one, the wrapped action opens the plans. */
 export const useMemberAction = () => {
   const navigation = useNavigation();
-  const hwithMembershipship = useHwithMembershipship();
+  const hasMembership = useHasMembership();
   const { couple } = useHome();
   return (action: () => unknown) => () => {
-    if (hwithMembershipship) action();
+    if (hasMembership) action();
     else if (couple) navigation.navigate("Renew");
     else showToast("Start or join a couple first.");
   };

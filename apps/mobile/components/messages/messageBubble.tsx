@@ -1,5 +1,6 @@
 import type { MessageKind } from "@bothways/core/contract/messages";
 import { format } from "date-fns/format";
+import type { PropsWithChildren } from "react";
 import { View } from "react-native";
 
 import { usePerson } from "@/data/hooks/home";
@@ -42,10 +43,8 @@ const formatSentTime = (sentAt: string, today: string) => {
 export const MessageBubble = ({
   message,
   isNew = false,
-}: {
-  message: MessageEntry;
-  isNew?: boolean;
-}) => {
+  children,
+}: PropsWithChildren<{ message: MessageEntry; isNew?: boolean }>) => {
   const { isMe, hue } = usePerson(message.fromId);
   const today = useToday();
   const image = getEntryImage(message);
@@ -82,6 +81,7 @@ export const MessageBubble = ({
             </Text>
           </View>
         )}
+        {children}
         {message.queueItem ? (
           <QueueStatus item={message.queueItem} />
         ) : (

@@ -1,11 +1,14 @@
+import { useNavigation } from "@react-navigation/native";
 import { FlashList } from "@shopify/flash-list";
 import { useState } from "react";
 import { View } from "react-native";
 
+import { useHome } from "@/data/contexts";
 import { useMessages } from "@/data/hooks/messages";
 import type { MessageEntry } from "@/data/queue/overlay";
 
 import { QueryFallback } from "../error/queryFallback";
+import { Button } from "../ui/button";
 import { EmptyState } from "../ui/emptyState";
 import { MessageBubble } from "./messageBubble";
 
@@ -21,6 +24,21 @@ const useNewMessageIds = (messages: MessageEntry[]) => {
   return newIds;
 };
 
+/** Leads from the partner's request to the thread in which it can be answered. */
+const AnswerHintButton = ({ message }: { message: MessageEntry }) => {
+  const navigation = useNavigation();
+  const { me, gifts } = useHome();
+  const gift = gifts.find(({ id, status }) => id === message.giftId && status === "wrapped");
+  if (message.kind !== "hintRequest" || gift?.giverId !== me.id) return null;
+  return (
+    <Button
+      variant="outline"
+      label="Give a hint"
+      onPress={() => navigation.navigate("Hints", { giftId: gift.id })}
+    />
+  );
+};
+
 /** A conversation, newest at the bottom: all messages, or the hint thread of `giftId`. */
 export const MessageList = ({
   giftId,
@@ -34,6 +52,8 @@ export const MessageList = ({
 
   if (!items) return <QueryFallback error={error} refetch={refetch} className="px-4" />;
   if (items.length === 0) return <EmptyState message={emptyMessage} />;
+
+  const latestHint = items.find((message) => message.giftId);
   return (
     <FlashList
       tabIndex={0}
@@ -45,7 +65,9 @@ export const MessageList = ({
       onStartReached={loadMore}
       renderItem={({ item }) => (
         <View className="px-4 pb-2">
-          <MessageBubble message={item} isNew={newIds.includes(item.id)} />
+          <MessageBubble message={item} isNew={newIds.includes(item.id)}>
+            {!giftId && item === latestHint && <AnswerHintButton message={item} />}
+          </MessageBubble>
         </View>
       )}
     />

@@ -11,6 +11,7 @@ export const Avatar = ({ userId, isSmall = false }: { userId: string; isSmall?: 
   const [initial = ""] = splitGraphemes(name);
   return (
     <View
+      accessible
       role="img"
       aria-label={label}
       className={mergeClassNames(

@@ -22,7 +22,7 @@ const PartnerLines = ({ userId, weeks }: RecapSummary["partners"][number]) => (
       {weeks.length === 0 && <Text variant="description">No goal this week</Text>}
       {weeks.map((week) => (
         <View key={week.id} className="flex-row flex-wrap items-center justify-end gap-2">
-          <Text numberOfLines={1} className="shrink grow basis-20 text-sm">
+          <Text numberOfLines={1} className="shrink grow basis-[5rem] text-sm">
             {formatGoalTitle({ title: week.goalTitle, emoji: week.goalEmoji })}
           </Text>
           <WeekBadges week={week} userId={userId} />

@@ -29,7 +29,7 @@ const DayHalves = ({ userIds }: { userIds: string[] }) => {
   const { me, partner } = useHome();
   const partnerHue = usePerson(partner?.id).hue;
   return (
-    <View className="absolute inset-0 flex-row overflow-hidden rounded-cell bg-muted">
+    <View className="h-4 flex-row overflow-hidden rounded-cell bg-muted">
       <View
         className={mergeClassNames("flex-1", userIds.includes(me.id) && HUE_BACKGROUNDS[me.hue])}
       />
@@ -54,26 +54,26 @@ const CalendarDay = ({ date, userIds }: { date: LocalDate; userIds: string[] }) 
       accessible
       role="img"
       aria-label={`${formatDate(date)}: ${names.join(" and ") || "nobody"} checked in`}
-      className="h-10 flex-1 items-center justify-center"
+      className="h-10 flex-1 justify-between rounded-cell bg-muted pt-0.5"
     >
-      <DayHalves userIds={userIds} />
       <Text
         allowFontScaling={false}
         className={mergeClassNames(
-          "text-[13px]",
+          "text-center text-[13px]",
           userIds.length > 0 ? "font-medium" : "text-muted-foreground",
           isToday && "font-bold text-foreground underline",
         )}
       >
         {formatDate(date, "d")}
       </Text>
+      <DayHalves userIds={userIds} />
     </View>
   );
 };
 
 const LegendItem = ({ userId }: { userId: string }) => (
   <View className="shrink flex-row items-center gap-1.5">
-    <View className="size-4">
+    <View className="w-8">
       <DayHalves userIds={[userId]} />
     </View>
     <Text variant="caption" className="shrink">
@@ -98,8 +98,8 @@ export const StoryCalendar = ({ firstDate }: { firstDate: LocalDate }) => {
 
   return (
     <Card className="gap-1 pt-2">
-      <View className="-mr-2 flex-row items-center">
-        <Text variant="heading" role="heading" aria-live="polite" className="flex-1">
+      <View aria-live="polite" className="-mr-2 flex-row items-center">
+        <Text variant="heading" role="heading" className="flex-1">
           {formatDate(monthStart, "MMMM yyyy")}
         </Text>
         <IconButton

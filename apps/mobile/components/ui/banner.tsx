@@ -11,11 +11,12 @@ export const Banner = ({
   children,
 }: PropsWithChildren<{ icon: IconName; message: string }>) => (
   <View className="flex-row flex-wrap items-center justify-end rounded-control bg-muted">
-    <View className="min-h-11 shrink grow basis-52 flex-row items-center gap-3 px-3 py-2">
+    <View
+      aria-live="polite"
+      className="min-h-11 shrink grow basis-[13rem] flex-row items-center gap-3 px-3 py-2"
+    >
       <Icon name={icon} />
-      <Text aria-live="polite" className="flex-1 text-sm">
-        {message}
-      </Text>
+      <Text className="flex-1 text-sm">{message}</Text>
     </View>
     <View className="max-w-full flex-row flex-wrap justify-end">{children}</View>
   </View>

@@ -5,6 +5,8 @@ import { View } from "react-native";
 import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useAndroidBack } from "@/lib/useAndroidBack";
+
 import { IconButton } from "./button";
 import { Text } from "./text";
 
@@ -32,6 +34,7 @@ const BackButton = ({ onBack }: { onBack?: () => void }) => {
   const isPushed = useNavigationState(
     (state) => state.type === "stack" && state.routes[0]?.key !== key,
   );
+  useAndroidBack(onBack);
   if (!isPushed && !onBack) return <View className="h-4" />;
   return (
     <IconButton

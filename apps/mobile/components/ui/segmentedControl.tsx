@@ -17,7 +17,11 @@ export const SegmentedControl = <Value extends string | number>({
   value,
   onChange,
 }: SegmentedControlProps<Value>) => (
-  <View role="radiogroup" aria-label={label} className="flex-row rounded-control bg-muted">
+  <View
+    role="radiogroup"
+    aria-label={label}
+    className="flex-row flex-wrap rounded-control bg-muted"
+  >
     {options.map((option) => {
       const isSelected = option.value === value;
       return (
@@ -26,17 +30,19 @@ export const SegmentedControl = <Value extends string | number>({
           role="radio"
           aria-checked={isSelected}
           onPress={() => onChange(option.value)}
-          className="min-h-11 flex-1 p-1 active:opacity-60"
+          className="min-h-11 max-w-full grow p-1 active:opacity-60"
+          // Options share the row equally, and wrap when a label needs more.
+          style={{ minWidth: `${Math.floor(100 / options.length)}%` }}
         >
           <View
             className={mergeClassNames(
-              "grow items-center justify-center rounded-md border border-transparent px-1",
+              "grow items-center justify-center rounded-md border border-transparent",
               isSelected && "border-border bg-background",
             )}
           >
             <Text
               variant={isSelected ? "label" : "description"}
-              numberOfLines={2}
+              numberOfLines={1}
               className="max-w-full text-center"
             >
               {option.label}

@@ -42,7 +42,7 @@ export const Sheet = ({ title, description, hasUnsavedInput = false, children }:
         aria-hidden
         tabIndex={-1}
         onPress={dismiss}
-        className="absolute inset-0 bg-black/50 outline-none"
+        className="absolute inset-0 bg-black/50 web:outline-none"
       />
       <View pointerEvents="box-none" className="w-full max-w-column flex-1 self-center">
         <BottomSheet

@@ -21,7 +21,7 @@ export const showErrorToast = (error: unknown) => showToast(getErrorMessage(erro
 
 export const ToastHost = () => {
   const toast = useStore(currentToast);
-  const { top } = useSafeAreaInsets();
+  const { bottom } = useSafeAreaInsets();
 
   useEffect(() => {
     if (!toast) return;
@@ -33,8 +33,8 @@ export const ToastHost = () => {
     <View
       role="status"
       pointerEvents="none"
-      className="absolute inset-x-0 items-center p-3"
-      style={{ top }}
+      className="absolute inset-x-0 items-center px-4 pb-18"
+      style={{ bottom }}
     >
       {toast && (
         <View className="max-w-full rounded-control bg-primary px-4 py-3">

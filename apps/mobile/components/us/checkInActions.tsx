@@ -1,7 +1,6 @@
 import type { Goal } from "@bothways/core/contract/goals";
 import { useNavigation } from "@react-navigation/native";
 import { useMutation } from "@tanstack/react-query";
-import { View } from "react-native";
 
 import { useAccount, useServices } from "@/data/contexts";
 import { useApiWrite } from "@/data/hooks/api";
@@ -13,6 +12,7 @@ import { createId } from "@/lib/ids";
 import { SubmitButton } from "../form/submitButton";
 import { useMemberAction } from "../membership/useMemberAction";
 import { Button } from "../ui/button";
+import { ButtonPair } from "../ui/buttonPair";
 import { showErrorToast } from "../ui/toast";
 
 const StartTodayButton = ({ goal }: { goal: Goal }) => {
@@ -48,12 +48,11 @@ export const CheckInActions = ({ goal }: { goal: Goal }) => {
   };
 
   return (
-    <View className="flex-row flex-wrap gap-2">
+    <ButtonPair>
       <Button
         icon="check"
         label={liveSession ? "Finish" : "Check in"}
         onPress={withMembership(() => navigation.navigate("NewCheckIn", { goalId: goal.id }))}
-        className="min-w-[46%] grow"
       />
       {liveSession ? (
         <Button
@@ -61,7 +60,6 @@ export const CheckInActions = ({ goal }: { goal: Goal }) => {
           icon="x"
           label="Cancel"
           onPress={() => liveTimer.end(liveSession.id)}
-          className="min-w-[46%] grow"
         />
       ) : (
         <Button
@@ -69,9 +67,8 @@ export const CheckInActions = ({ goal }: { goal: Goal }) => {
           icon="play"
           label="Doing it now"
           onPress={withMembership(startTimer)}
-          className="min-w-[46%] grow"
         />
       )}
-    </View>
+    </ButtonPair>
   );
 };

@@ -16,7 +16,7 @@ import { Text } from "../ui/text";
 import { showErrorToast, showToast } from "../ui/toast";
 
 const LineLayout = ({ children }: PropsWithChildren) => (
-  <View className="-my-2 -mr-3 min-h-11 flex-row flex-wrap content-center items-center justify-between">
+  <View className="-my-2 -mr-3 min-h-11 flex-row flex-wrap content-center items-center justify-end">
     {children}
   </View>
 );
@@ -49,7 +49,7 @@ export const ReceivedGiftLine = ({ goal }: { goal: Goal }) => {
   if (!gift) {
     return (
       <LineLayout>
-        <Text variant="description" className="shrink">
+        <Text variant="description" className="shrink grow">
           {partner
             ? `Waiting for ${partnerName}'s gift`
             : "Your partner wraps a gift once they join"}
@@ -60,7 +60,7 @@ export const ReceivedGiftLine = ({ goal }: { goal: Goal }) => {
   }
   return (
     <LineLayout>
-      <Text variant="description" className="shrink">
+      <Text variant="description" className="shrink grow">
         {partnerName}'s gift{" "}
         {goal.status === "active" ? `opens ${formatGoalEnd(goal)}` : "is wrapped"}
       </Text>
@@ -86,7 +86,7 @@ export const GivenGiftLine = ({ goal }: { goal: Goal }) => {
         <Pressable
           role="button"
           onPress={() => navigation.navigate("Gift", { giftId: gift.id })}
-          className="min-h-11 shrink flex-row items-center gap-0.5 active:opacity-60"
+          className="min-h-11 shrink grow flex-row items-center gap-0.5 active:opacity-60"
         >
           <Text variant="description" className="shrink">
             Your gift is wrapped
@@ -94,7 +94,7 @@ export const GivenGiftLine = ({ goal }: { goal: Goal }) => {
           <Icon name="chevron-right" size={14} color="muted-foreground" />
         </Pressable>
       ) : (
-        <Text variant="description" className="shrink">
+        <Text variant="description" className="shrink grow">
           Waiting for your gift
         </Text>
       )}

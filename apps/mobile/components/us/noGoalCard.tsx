@@ -2,7 +2,6 @@ import type { Goal } from "@bothways/core/contract/goals";
 import { getEarliestCheckInTime } from "@bothways/core/rules/clientTime";
 import { findWeekByDate } from "@bothways/core/rules/weekProgress";
 import { useNavigation } from "@react-navigation/native";
-import { View } from "react-native";
 
 import { useHome } from "@/data/contexts";
 import { useNow } from "@/data/hooks/time";
@@ -14,6 +13,7 @@ import { WeekCells } from "../goals/weekCells";
 import { describeGoalResult } from "../goals/wording";
 import { useMemberAction } from "../membership/useMemberAction";
 import { Button } from "../ui/button";
+import { ButtonPair } from "../ui/buttonPair";
 import { Card } from "../ui/card";
 import { EmptyState } from "../ui/emptyState";
 import { Text } from "../ui/text";
@@ -59,15 +59,10 @@ export const NoGoalCard = () => {
         {describeEnding(goal)}
         {giftSentence}
       </Text>
-      <View className="flex-row flex-wrap gap-2">
-        <GoAgainButton goal={goal} className="min-w-[46%] grow" />
-        <Button
-          variant="outline"
-          label="New goal"
-          onPress={openGoalSetup}
-          className="min-w-[46%] grow"
-        />
-      </View>
+      <ButtonPair>
+        <GoAgainButton goal={goal} />
+        <Button variant="outline" label="New goal" onPress={openGoalSetup} />
+      </ButtonPair>
       {canStillCheckIn(goal, now) && (
         <Button
           variant="ghost"

@@ -1,0 +1,14 @@
+import { useEffect } from "react";
+import { BackHandler, Platform } from "react-native";
+
+/** Gives Android's back button to `onBack`, while there is one, in place of the navigator. */
+export const useAndroidBack = (onBack: (() => void) | undefined) => {
+  useEffect(() => {
+    if (!onBack || Platform.OS !== "android") return;
+    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+      onBack();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [onBack]);
+};
