@@ -7,6 +7,7 @@ import { AppState } from "react-native";
  */
 export const runWhileActive = (start: () => () => void) => {
   let stop: (() => void) | undefined = start();
+  let previousNetworkKey: string | undefined;
 
   const setRunning = (shouldRun: boolean) => {
     stop?.();
@@ -19,8 +20,11 @@ export const runWhileActive = (start: () => () => void) => {
       if (state === "background") setRunning(false);
       else if (state === "active" && !stop) setRunning(true);
     }),
-    addNetworkStateListener(() => {
-      if (stop) setRunning(true);
+    addNetworkStateListener(({ type, isInternetReachable }) => {
+      // Android also emits for each change in signal strength or bandwidth, with an unchanged state.
+      const networkKey = `${type} ${isInternetReachable}`;
+      if (stop && networkKey !== previousNetworkKey) setRunning(true);
+      previousNetworkKey = networkKey;
     }),
   ];
 

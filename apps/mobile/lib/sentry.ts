@@ -35,9 +35,11 @@ const scrubEvent = (event: ErrorEvent): ErrorEvent => {
     tags,
     contexts: { app: contexts?.app, os: contexts?.os, device: { model: contexts?.device?.model } },
     exception: {
-      values: event.exception?.values?.map((exception) => ({
+      values: event.exception?.values?.map(({ mechanism, ...exception }) => ({
         type: exception.type,
         stacktrace: exception.stacktrace,
+        // The SDK recognises a fatal error by these two fields, and stores it before the app exits.
+        mechanism: mechanism && { type: mechanism.type, handled: mechanism.handled },
       })),
     },
   };

@@ -44,7 +44,7 @@ export const DateTimeInput = ({
       variant="outline"
       label={text}
       aria-label={`${label}, ${text}`}
-      onPress={() => DateTimePickerAndroid.open(pickerProps)}
+      onPress={() => DateTimePickerAndroid.open({ ...pickerProps, is24Hour: true })}
     />
   );
 };

@@ -1,6 +1,7 @@
 import { Directory, File, Paths } from "expo-file-system";
 import { Image } from "expo-image";
 
+import { throwSaveFailure } from "../errors";
 import { createId } from "../ids";
 import { getImageFormat, type ImageStore, type LocalImage } from "../localImage";
 
@@ -40,9 +41,13 @@ export const createTemporaryFile = (fileName: string) =>
   createFileIn(new Directory(Paths.cache, TEMPORARY_DIRECTORY_NAME), fileName);
 
 export const writeTemporaryPng = (bytes: Uint8Array): LocalImage => {
-  const file = createTemporaryFile(`${createId()}.png`);
-  file.write(bytes);
-  return { uri: file.uri, format: "png" };
+  try {
+    const file = createTemporaryFile(`${createId()}.png`);
+    file.write(bytes);
+    return { uri: file.uri, format: "png" };
+  } catch (cause) {
+    return throwSaveFailure(cause);
+  }
 };
 
 export const createUploadForm = async ({ uri, format }: LocalImage) => {
