@@ -5,7 +5,7 @@ export const createConfettiPieces = (count: number) =>
   Array.from({ length: count }, (_, index) => ({
     id: index,
     x: ((index + 1) * GOLDEN_RATIO) % 1,
-    y: ((index + 1) ** 2 * Math.SQRT2) % 1,
+    y: ((index + 1) ** 3 * Math.SQRT2) % 1,
     rotationRadians: ((index % 7) - 3.2) * 1.7,
     hue: index % 2 === 0 ? ("first" as const) : ("second" as const),
   }));
