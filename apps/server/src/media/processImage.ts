@@ -5,7 +5,8 @@ import { fileTypeFromBuffer } from "file-type";
 import sharp from "sharp";
 
 const THUMBNAIL_EDGE_PIXELS = 480;
-const JPEG_QUALITY = 85;
+// Optimised Huffman tables save 3% of the file, but hold the whole image in memory to do so.
+const JPEG_OPTIONS = { quality: 85, optimiseCoding: false };
 const HEIF_MEDIA_TYPE = /^image\/(hei[cf]|avif)/;
 
 const STORED_FORMATS: Record<string, MediaRecord["format"]> = {
@@ -55,9 +56,7 @@ const encodeImage = (source: Buffer, format: MediaRecord["format"], edgePixels: 
     },
   );
   return (
-    format === "png"
-      ? image.png()
-      : image.flatten({ background: "white" }).jpeg({ quality: JPEG_QUALITY })
+    format === "png" ? image.png() : image.flatten({ background: "white" }).jpeg(JPEG_OPTIONS)
   ).toBuffer();
 };
 
