@@ -1,6 +1,6 @@
 import { defineConfig } from "@playwright/test";
 
-import { findChromium } from "./support/chromium";
+import { CHROMIUM_ARGUMENTS, findChromium } from "./support/chromium";
 
 export default defineConfig({
   testMatch: "*.spec.ts",
@@ -14,6 +14,6 @@ export default defineConfig({
   use: {
     actionTimeout: 20_000,
     screenshot: "only-on-failure",
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: { executablePath: findChromium(), args: CHROMIUM_ARGUMENTS },
   },
 });
