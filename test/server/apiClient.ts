@@ -59,6 +59,6 @@ export const createApiClient = (baseUrl: string, token?: string) => {
 
 export const createUploadForm = (bytes: Uint8Array, fileName = "photo.jpg") => {
   const form = new FormData();
-  form.append("file", new Blob([bytes]), fileName);
+  form.append("file", new Blob([new Uint8Array(bytes)]), fileName);
   return form;
 };

@@ -45,7 +45,10 @@ export const loadAccount = async (services: Services, { userId, token }: Credent
     keyPrefix,
     api,
     imageStore,
-    onItemAdded: cache.restartHomeFetch,
+    // The reply to a home request made before the item existed could count it without naming it.
+    onItemAdded: () => {
+      if (cache.isFetchingHome()) cache.scheduleRefresh([]);
+    },
     refetchRecords: () => cache.refreshAndWait(["checkIns", "goals", "messages"]),
     cacheRecord: (record) => {
       addSentRecord(cache, record);
@@ -75,6 +78,8 @@ export const loadAccount = async (services: Services, { userId, token }: Credent
   /** Deletes the user's files, queue and cache, and ends the session. No failed step skips a later one. */
   const signOut = () => {
     close();
+    // A link opened while signed in would otherwise be used as soon as Welcome appears.
+    services.signInLinkToken.setState(null);
     return imageStore
       .deleteAllImages()
       .finally(platform.clearCachedFiles)

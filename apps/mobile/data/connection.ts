@@ -14,9 +14,14 @@ export const synchronizeAccount = ({ cache, liveTimer, queue }: Account) => {
 
 /** A request can fail while the event stream stays open, and no reconnect then repeats it. */
 const retryWhileOffline = ({ cache, isOnline, liveTimer }: Account) => {
-  if (isOnline.getState()) return;
+  if (isOnline.getState() || cache.isFetchingHome()) return;
   liveTimer.resume();
   void cache.refresh();
+};
+
+/** An ordinary request finds out why the event stream failed, be it no connection or an expired session. */
+const checkConnection = ({ cache, isOnline }: Account) => {
+  if (isOnline.getState() && !cache.isFetchingHome()) void cache.refresh([]);
 };
 
 /** Keeps the account in step with the server while the app is in use. Returns the disconnect function. */
@@ -28,10 +33,7 @@ export const connectAccount = (account: Account) =>
       api: account.api,
       onOpen: () => void synchronizeAccount(account),
       onChange: account.cache.scheduleRefresh,
-      // An ordinary request finds the cause, be it no connection or an expired session.
-      onFailure: () => {
-        if (account.isOnline.getState()) account.cache.refetchHome();
-      },
+      onFailure: () => checkConnection(account),
     });
     return () => {
       clearInterval(retryTimer);

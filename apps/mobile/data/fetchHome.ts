@@ -33,11 +33,10 @@ const requestHome = async (
   const excessIds = checkInIds.slice(MAX_PENDING_CHECK_IN_IDS);
   const excessReply =
     excessIds.length > 0 ? await requestHome(dependencies, excessIds, signal) : null;
-  if (signal?.aborted) throw new Error("The home query was cancelled");
 
   const pendingCheckInIds = checkInIds.slice(0, MAX_PENDING_CHECK_IN_IDS).join(",") || undefined;
   const requestedAtMs = Date.now();
-  const home = await dependencies.api.request("getHome", { query: { pendingCheckInIds } });
+  const home = await dependencies.api.request("getHome", { query: { pendingCheckInIds } }, signal);
   const { serverTime, storedCheckInIds } = home;
   dependencies.clock.syncWithServer({ serverTime, requestedAtMs, receivedAtMs: Date.now() });
   return {

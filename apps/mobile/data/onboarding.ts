@@ -11,7 +11,7 @@ type Onboarding = z.infer<typeof onboardingSchema>;
 
 /** Chooses the root screen from the records, so someone who quits midway resumes where they were. */
 export const getRootScreen = (home: Home, { invitedCoupleId, firstGoal }: Onboarding) => {
-  const { me, partner, couple, goals, gifts, hasHistory } = home;
+  const { me, partner, couple, goals, gifts, lastEndedGoal, hasHistory } = home;
   if (me.displayName === null) return "Name";
   if (!couple) return "CoupleSetup";
 
@@ -19,8 +19,8 @@ export const getRootScreen = (home: Home, { invitedCoupleId, firstGoal }: Onboar
   if (!partner && !hasGoal && invitedCoupleId !== couple.id) return "Invite";
   if (couple.membershipExpiresAt === null && goals.length === 0) return "Paywall";
 
-  const isFirstRun = firstGoal === "started" || (firstGoal === "notStarted" && !hasHistory);
-  if (!couple.membershipActive || !isFirstRun) return "Home";
-  if (!hasGoal) return hasHistory ? "Home" : "FirstGoal";
-  return gifts.some((gift) => gift.giverId === me.id) ? "Home" : "FirstGift";
+  const hasWrappedGift = gifts.some((gift) => gift.giverId === me.id);
+  if (!couple.membershipActive || firstGoal === "finished" || hasWrappedGift) return "Home";
+  if (!hasGoal) return lastEndedGoal ? "Home" : "FirstGoal";
+  return firstGoal === "started" || !hasHistory ? "FirstGift" : "Home";
 };

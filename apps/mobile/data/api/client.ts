@@ -80,7 +80,7 @@ export const createApiClient = ({
         ...config,
       })
       .catch((cause: unknown) => {
-        reportReachability(requestNumber, false);
+        if (!axios.isCancel(cause)) reportReachability(requestNumber, false);
         throw new ConnectionError(cause);
       });
 
@@ -94,8 +94,11 @@ export const createApiClient = ({
   };
 
   return {
-    request: <Name extends RouteName>(name: Name, parts: RouteRequest<Name>) =>
-      sendRequest(name, parts as RequestParts),
+    request: <Name extends RouteName>(
+      name: Name,
+      parts: RouteRequest<Name>,
+      signal?: AbortSignal,
+    ) => sendRequest(name, parts as RequestParts, { signal }),
     uploadMedia: (form: FormData, onProgress: (fraction: number) => void) =>
       sendRequest(
         "uploadMedia",

@@ -86,13 +86,7 @@ export const createCache = () => {
       scheduleRefresh(topics);
       return new Promise<void>((resolve) => idleCallbacks.push(resolve));
     },
-    /** Replaces a home request that is in flight, as its reply may count a check-in without naming it. */
-    restartHomeFetch: () => {
-      if (queryClient.isFetching({ queryKey: HOME_QUERY_KEY })) scheduleRefresh([]);
-    },
-    /** Fetches the home data unless a request for it is in flight. */
-    refetchHome: () =>
-      void queryClient.refetchQueries({ queryKey: HOME_QUERY_KEY }, { cancelRefetch: false }),
+    isFetchingHome: () => queryClient.isFetching({ queryKey: HOME_QUERY_KEY }) > 0,
   };
 };
 

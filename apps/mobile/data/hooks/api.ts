@@ -1,15 +1,12 @@
 import type { ChangeTopic } from "@bothways/core/contract/events";
-import type { RouteName, RouteRequest, RouteResponse } from "@bothways/core/contract/routes";
+import type { RouteName, RouteRequest } from "@bothways/core/contract/routes";
 import { useIsFocused } from "@react-navigation/native";
-import { infiniteQueryOptions, useInfiniteQuery, useQuery } from "@tanstack/react-query";
+import { useInfiniteQuery, useQuery } from "@tanstack/react-query";
 
-import type { ApiClient } from "../api/client";
 import { ON_SCREEN_META } from "../cache/pages";
 import { getQueryKey } from "../cache/queryKeys";
+import { getListOptions, type ListRouteName } from "../cache/queryOptions";
 import { useAccount, useServices } from "../contexts";
-
-// Change events invalidate a list. Its age matters only for its image URLs, which expire within an hour.
-const LIST_STALE_TIME_MS = 10 * 60_000;
 
 /** Reads a route. A screen that is not in front keeps its data and refetches when it returns. */
 export const useApiQuery = <Name extends RouteName>(name: Name, request: RouteRequest<Name>) => {
@@ -20,29 +17,6 @@ export const useApiQuery = <Name extends RouteName>(name: Name, request: RouteRe
     subscribed: useIsFocused(),
   });
 };
-
-type ListRouteName = Extract<RouteName, `list${string}`>;
-
-type ListItem<Name extends ListRouteName> =
-  RouteResponse<Name> extends { items: (infer Item)[] } ? Item : never;
-
-type ListPage<Name extends ListRouteName> = { items: ListItem<Name>[]; nextCursor: string | null };
-
-const getListOptions = <Name extends ListRouteName>(
-  api: ApiClient,
-  name: Name,
-  request: RouteRequest<Name> & { query: object },
-) =>
-  infiniteQueryOptions({
-    queryKey: getQueryKey(name, request),
-    queryFn: ({ pageParam: cursor }) =>
-      api.request(name, { ...request, query: { ...request.query, cursor } }) as Promise<
-        ListPage<Name>
-      >,
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
-    staleTime: LIST_STALE_TIME_MS,
-  });
 
 /** Reads a paged route. `items` is undefined until the first page has loaded. */
 export const useApiList = <Name extends ListRouteName>(

@@ -8,29 +8,22 @@ import { useStore } from "@/lib/stores/useStore";
 import { getQueryKey } from "../cache/queryKeys";
 import { removeCachedCheckIn, updateCachedCheckIn } from "../cache/storedRecords";
 import { useAccount } from "../contexts";
-import { type CheckInEntry, mergeNewestFirst, toCheckInEntry } from "../queue/overlay";
+import { type CheckInEntry, overlayCheckIns } from "../queue/overlay";
 import { useApiList, useApiQuery, useApiWrite } from "./api";
 
-const useQueuedCheckIns = () => {
+/** The check-ins of `authorId`, or of both partners, with queued ones in place. */
+export const useCheckIns = (authorId: string | undefined) => {
   const { queue, userId } = useAccount();
-  return useStore(queue).flatMap((item) =>
-    item.type === "checkIn" ? [toCheckInEntry(item, userId)] : [],
-  );
-};
-
-/** The check-ins of `userId`, or of both partners, with queued ones in place. */
-export const useCheckIns = (userId: string | undefined) => {
-  const { items, ...list } = useApiList("listCheckIns", { query: { userId } });
-  const queued = useQueuedCheckIns().filter((entry) => !userId || entry.userId === userId);
-  return {
-    ...list,
-    items: queued.length > 0 ? mergeNewestFirst<CheckInEntry>(items ?? [], queued) : items,
-  };
+  const queuedItems = useStore(queue);
+  const { items, ...list } = useApiList("listCheckIns", { query: { userId: authorId } });
+  const includesOwn = authorId === undefined || authorId === userId;
+  return { ...list, items: overlayCheckIns(items, includesOwn ? queuedItems : [], userId) };
 };
 
 export const useCheckIn = (id: string) => {
+  const { queue, userId } = useAccount();
+  const queued = overlayCheckIns([], useStore(queue), userId)?.find((entry) => entry.id === id);
   const { data, error, refetch } = useApiQuery("getCheckIn", { params: { id } });
-  const queued = useQueuedCheckIns().find((entry) => entry.id === id);
   const isDeleted = !queued && hasErrorCode(error, "notFound");
   const checkIn: CheckInEntry | undefined = queued ?? data;
   return { checkIn, isDeleted, error, refetch };

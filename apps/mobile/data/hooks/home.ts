@@ -8,19 +8,13 @@ import { getDeviceDate } from "@/lib/formatDates";
 import { useStore } from "@/lib/stores/useStore";
 import { getOtherHue } from "@/lib/styles";
 
-import { HOME_QUERY_KEY } from "../cache/queryKeys";
+import { getHomeOptions } from "../cache/queryOptions";
 import { useAccount, useHome } from "../contexts";
 import { overlayHome } from "../queue/overlay";
 import { useNow } from "./time";
 
-export const useHomeQuery = (pollIntervalMs?: number) => {
-  const { fetchHome } = useAccount();
-  return useQuery({
-    queryKey: HOME_QUERY_KEY,
-    queryFn: ({ signal }) => fetchHome(signal),
-    refetchInterval: pollIntervalMs,
-  });
-};
+export const useHomeQuery = (pollIntervalMs?: number) =>
+  useQuery({ ...getHomeOptions(useAccount().fetchHome), refetchInterval: pollIntervalMs });
 
 /** The value of `HomeContext`: undefined until the home data has been fetched or restored. */
 export const useOverlaidHome = () => {
@@ -30,7 +24,7 @@ export const useOverlaidHome = () => {
 };
 
 /** False from the moment of expiry, which the server sends no event for. */
-export const useHwithMembershipship = () =>
+export const useHasMembership = () =>
   isMembershipActive(useHome().couple?.membershipExpiresAt ?? null, useNow());
 
 /** The partner's name for use inside a sentence. */

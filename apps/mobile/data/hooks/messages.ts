@@ -10,17 +10,15 @@ import { useStore } from "@/lib/stores/useStore";
 import { addSentMessage } from "../cache/storedRecords";
 import { useAccount, useHome, useServices } from "../contexts";
 import { createMessageItem, type MessageContent } from "../queue/createItem";
-import { mergeNewestFirst, type MessageEntry, toMessageEntry } from "../queue/overlay";
+import { overlayMessages } from "../queue/overlay";
 import { useApiList, useApiWrite } from "./api";
 
 /** All messages, or one gift's hint thread, with queued ones in place. Showing them marks them read. */
 export const useMessages = (giftId?: string) => {
   const { api, cache, queue, userId } = useAccount();
   const { items, ...list } = useApiList("listMessages", { query: { giftId } });
-  const queued = useStore(queue).flatMap((item) =>
-    item.type === "message" && (!giftId || item.giftId === giftId)
-      ? [toMessageEntry(item, userId)]
-      : [],
+  const queuedItems = useStore(queue).filter(
+    (item) => item.type === "message" && (!giftId || item.giftId === giftId),
   );
 
   const newestUnreadId = items?.find((message) => message.isUnread)?.id;
@@ -35,10 +33,7 @@ export const useMessages = (giftId?: string) => {
     );
   }, [api, cache, giftId, isFocused, isOnline, newestUnreadId]);
 
-  return {
-    ...list,
-    items: queued.length > 0 ? mergeNewestFirst<MessageEntry>(items ?? [], queued) : items,
-  };
+  return { ...list, items: overlayMessages(items, queuedItems, userId) };
 };
 
 /** Returns a function that resolves once the message and its image are in the durable queue. */

@@ -58,14 +58,13 @@ export const mergeNewestFirst = <
   records: Entry[],
   additions: Entry[],
 ) => {
-  if (additions.length === 0) return records;
   const addedIds = new Set(additions.map(({ id }) => id));
   return [...additions, ...records.filter(({ id }) => !addedIds.has(id))].sort(
     (left, right) => Date.parse(getRecordTime(right)) - Date.parse(getRecordTime(left)),
   );
 };
 
-export const toCheckInEntry = (item: CheckInItem, userId: string): CheckInEntry => ({
+const toCheckInEntry = (item: CheckInItem, userId: string): CheckInEntry => ({
   ...item,
   userId,
   photoKey: null,
@@ -75,7 +74,7 @@ export const toCheckInEntry = (item: CheckInItem, userId: string): CheckInEntry 
   queueItem: item,
 });
 
-export const toMessageEntry = (item: MessageItem, fromId: string): MessageEntry => ({
+const toMessageEntry = (item: MessageItem, fromId: string): MessageEntry => ({
   ...item,
   fromId,
   sentAt: item.capturedAt,
@@ -84,3 +83,27 @@ export const toMessageEntry = (item: MessageItem, fromId: string): MessageEntry 
   isUnread: false,
   queueItem: item,
 });
+
+/** Puts `userId`'s queued check-ins in place. Undefined if `checkIns` has not loaded and none is queued. */
+export const overlayCheckIns = (
+  checkIns: CheckInEntry[] | undefined,
+  items: QueueItem[],
+  userId: string,
+) => {
+  const queued = items.flatMap((item) =>
+    item.type === "checkIn" ? [toCheckInEntry(item, userId)] : [],
+  );
+  return queued.length > 0 ? mergeNewestFirst(checkIns ?? [], queued) : checkIns;
+};
+
+/** `overlayCheckIns`, for messages. */
+export const overlayMessages = (
+  messages: MessageEntry[] | undefined,
+  items: QueueItem[],
+  userId: string,
+) => {
+  const queued = items.flatMap((item) =>
+    item.type === "message" ? [toMessageEntry(item, userId)] : [],
+  );
+  return queued.length > 0 ? mergeNewestFirst(messages ?? [], queued) : messages;
+};
