@@ -6,7 +6,6 @@
     <meta name="color-scheme" content="light dark" />
     <title>Bothways</title>
     <link rel="icon" href="/favicon.svg" />
-    <link rel="stylesheet" href="/page.css" />
   </head>
   <body class="bg-muted text-sm text-foreground antialiased dark:bg-background">
     <script type="module" src="/main.tsx"></script>

@@ -31,7 +31,7 @@ export const LockScreen = ({ phone: { user, notices }, now, onTapNotice }: LockS
     {notices.length === 0 ? (
       <p className="m-auto px-6 pb-8 text-center text-balance">
         {user
-          ? "Notices arrive here. Try a cheer from the other phone."
+          ? "Check-ins and cheers from the other phone arrive here."
           : "Sign in on the phone, or choose Demo couple above."}
       </p>
     ) : (

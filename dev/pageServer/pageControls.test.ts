@@ -2,7 +2,8 @@ import { readdir, writeFile } from "node:fs/promises";
 import { join } from "node:path";
 
 import { createApiClient } from "@bothways/test/server/apiClient";
-import { createPairedCouple, signInUser, uploadImage } from "@bothways/test/server/scenarios";
+import { uploadImage } from "@bothways/test/server/images";
+import { createPairedCouple, signInUser } from "@bothways/test/server/scenarios";
 import { afterAll, describe, expect, test } from "vitest";
 
 import { PHONE_ORIGINS, startTestBackend } from "../testBackend";
