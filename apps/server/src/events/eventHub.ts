@@ -1,29 +1,38 @@
-import type { IncomingMessage, ServerResponse } from "node:http";
+import type { ServerResponse } from "node:http";
 
 import {
   CHANGE_EVENT_NAME,
   changeEventSchema,
   EVENT_KEEP_ALIVE_SECONDS,
 } from "@bothways/core/contract/events";
-import { createEventBuffer, createSession, type Session } from "better-sse";
+import { createEventBuffer } from "better-sse";
 import { secondsToMilliseconds } from "date-fns/secondsToMilliseconds";
 import type { Logger } from "pino";
 
 import { type Change, subscribeToChanges } from "./channel";
 
-type EventStream = { session: Session; response: ServerResponse };
+const STREAM_HEADERS = {
+  "Content-Type": "text/event-stream",
+  // Both tell a reverse proxy to forward each event without buffering it.
+  "Cache-Control": "no-store, no-transform",
+  "X-Accel-Buffering": "no",
+};
 
-const KEEP_ALIVE_COMMENT = createEventBuffer().comment().dispatch();
+// better-sse only formats events here: its sessions hold a Fetch request and response for each stream.
+const KEEP_ALIVE_COMMENT = createEventBuffer().comment().dispatch().read();
+
+const formatChangeEvent = (topics: Change["topics"]) =>
+  createEventBuffer().event(CHANGE_EVENT_NAME).data({ topics }).dispatch().read();
 
 /** Holds this process's open event streams and forwards each change to the users that it names. */
 export const createEventHub = async (options: { databaseUrl: string; logger: Logger }) => {
-  const streamsByUserId = new Map<string, Set<EventStream>>();
+  const streamsByUserId = new Map<string, Set<ServerResponse>>();
 
   const forwardChange = ({ userIds, topics, endsStreams }: Change) => {
     for (const userId of userIds) {
-      for (const { session, response } of streamsByUserId.get(userId) ?? []) {
-        if (endsStreams) response.destroy();
-        else if (session.isConnected) session.push({ topics }, CHANGE_EVENT_NAME);
+      for (const stream of streamsByUserId.get(userId) ?? []) {
+        if (endsStreams) stream.destroy();
+        else stream.write(formatChangeEvent(topics));
       }
     }
   };
@@ -40,22 +49,20 @@ export const createEventHub = async (options: { databaseUrl: string; logger: Log
       }),
   });
 
-  // better-sse's own timer is never cleared for a client that leaves before its session has connected.
   const keepAliveTimer = setInterval(() => {
     for (const streams of streamsByUserId.values()) {
-      for (const { session } of streams) void session.batch(KEEP_ALIVE_COMMENT);
+      for (const stream of streams) stream.write(KEEP_ALIVE_COMMENT);
     }
   }, secondsToMilliseconds(EVENT_KEEP_ALIVE_SECONDS));
 
-  const openStream = async (userId: string, request: IncomingMessage, response: ServerResponse) => {
-    const session = await createSession(request, response, { keepAlive: null });
+  const openStream = (userId: string, stream: ServerResponse) => {
     // The client left while the request was being authenticated, so `close` will not be emitted again.
-    if (response.destroyed) return;
+    if (stream.destroyed) return;
 
-    const stream = { session, response };
+    stream.writeHead(200, STREAM_HEADERS).write(KEEP_ALIVE_COMMENT);
     const streams = streamsByUserId.get(userId) ?? new Set();
     streamsByUserId.set(userId, streams.add(stream));
-    response.once("close", () => {
+    stream.once("close", () => {
       streams.delete(stream);
       if (streams.size === 0) streamsByUserId.delete(userId);
     });

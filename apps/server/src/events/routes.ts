@@ -1,6 +1,5 @@
 import type { RouteHandlers } from "../http/handlers";
 
 export const eventHandlers = {
-  streamEvents: ({ eventHub, viewer }, { request, response }) =>
-    eventHub.openStream(viewer.id, request, response),
+  streamEvents: ({ eventHub, viewer }, { response }) => eventHub.openStream(viewer.id, response),
 } satisfies Partial<RouteHandlers>;
