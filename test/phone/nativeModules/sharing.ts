@@ -1,0 +1,3 @@
+import { device } from "../device";
+
+export const shareAsync = async (uri: string) => void device.sharedFileUris.push(uri);
