@@ -66,6 +66,21 @@ test("a cancelled or failed purchase is explained and can be tried again", async
   await expect(getHeading(page, "What do you want to do more of?")).toBeVisible();
 });
 
+test("Restore completes a purchase that never reached the server", async ({
+  server,
+  openPhone,
+}) => {
+  const { alex } = await createUnpaidCouple(server);
+  const page = await openPhone({ user: alex });
+  await page.route("**/membership", (route) => route.abort(), { times: 1 });
+  await tapButton(page, "Subscribe");
+  await expect(page.getByRole("alert")).toContainText("There's no need to pay again");
+
+  await tapButton(page, "Restore a purchase");
+
+  await expect(getHeading(page, "What do you want to do more of?")).toBeVisible();
+});
+
 test("a lapse leaves History and Recaps readable, and checking in offers renewal", async ({
   server,
   openPhone,

@@ -4,6 +4,7 @@ import {
   createCheckIn,
   createCoupleWithGoal,
   createGoal,
+  deleteCheckIn,
   sendMessage,
   startLiveSession,
   type TestUser,
@@ -11,7 +12,7 @@ import {
 import { test } from "./support/fixtures";
 import { getCard, getHeading, getText } from "./support/locators";
 import { listNoticesOfKind, tapNotice } from "./support/notices";
-import { fillField, openSetting } from "./support/phone";
+import { fillField, openSetting, tapButton } from "./support/phone";
 
 /** Waits until the server has stored `settings`, which the screen saves as they change. */
 const expectSavedSettings = (user: TestUser, settings: object) =>
@@ -40,6 +41,40 @@ test("each tapped notice opens its own screen", async ({ server, openPhone }) =>
     await tapNotice(page, notice);
     await expect(getHeading(page, title)).toBeVisible();
   }
+});
+
+test("the notice of a check-in that has since been deleted says so", async ({
+  server,
+  openPhone,
+}) => {
+  const { alex, sam, goal } = await createCoupleWithGoal(server);
+  const checkIn = await createCheckIn(alex, goal);
+  const [notice] = await listNoticesOfKind(server, sam, "checkIn");
+  await deleteCheckIn(alex, checkIn);
+  const page = await openPhone({ user: sam });
+  await expect(getCard(page, "Alex's goal")).toBeVisible();
+
+  await tapNotice(page, notice);
+
+  await expect(getText(page, "This check-in is no longer here.")).toBeVisible();
+});
+
+test("a notice tapped while a sheet is open shows its screen, and the sheet keeps its text", async ({
+  server,
+  openPhone,
+}) => {
+  const { alex, sam } = await createCoupleWithGoal(server);
+  await sendMessage(sam, alex);
+  const [notice] = await listNoticesOfKind(server, alex, "nudge");
+  const page = await openPhone({ user: alex });
+  await tapButton(page, "Check in");
+  await fillField(page, "Note", "Half written");
+
+  await tapNotice(page, notice);
+
+  await expect(getHeading(page, "Messages")).toBeVisible();
+  await tapButton(page, "Back");
+  await expect(page.getByLabel("Note")).toHaveValue("Half written");
 });
 
 test("a reminder arrives on the chosen day at the chosen time", async ({ server, openPhone }) => {

@@ -1,9 +1,15 @@
 import { expect } from "@playwright/test";
 
-import { createPairedCouple, signInUser } from "../server/scenarios";
+import {
+  buyMembership,
+  createGoal,
+  createPairedCouple,
+  signInUser,
+  wrapGift,
+} from "../server/scenarios";
 import { test } from "./support/fixtures";
-import { getImage, getText } from "./support/locators";
-import { fillField, tapButton } from "./support/phone";
+import { getButton, getCard, getImage, getText } from "./support/locators";
+import { fillField, openSetting, openTab, tapButton } from "./support/phone";
 import { requestSignInMail, submitName } from "./support/signIn";
 
 test("two people pair by code, see each other on Us, and use the code up", async ({
@@ -80,4 +86,25 @@ test("an invite link's code survives signing in by link", async ({ server, openP
   await expect(page.getByLabel("Invite code")).toHaveValue(inviteCode);
   await tapButton(page, "Join");
   await expect(getText(page, "Waiting for your partner's membership")).toBeVisible();
+});
+
+test("someone who set up alone can enter a code, and their goal and gift come along", async ({
+  server,
+  openPhone,
+}) => {
+  const alex = await signInUser(server, { displayName: "Alex" });
+  await alex.callRoute("createCouple");
+  await buyMembership(alex);
+  await createGoal(alex);
+  await wrapGift(alex);
+  const sam = await signInUser(server, { displayName: "Sam" });
+  const { inviteCode } = await sam.callRoute("createCouple");
+  const page = await openPhone({ user: alex });
+
+  await openSetting(page, "Enter a partner's code");
+  await fillField(page, "Invite code", inviteCode);
+  await openTab(page, "Us");
+
+  await expect(getCard(page, "Your next goal")).toContainText("Waiting for Sam's gift");
+  await expect(getButton(page, "Your gift is wrapped and waiting")).toBeVisible();
 });
