@@ -16,7 +16,8 @@ import type { ServerContext } from "../context";
 import type { Change } from "../events/channel";
 import { createJob, JOB_PRIORITY } from "../jobs/queue";
 
-const SETTLEMENT_BATCH_SIZE = 250;
+// With several transactions open, PostgreSQL loads and saves some batches while this process settles another.
+const DEFAULT_BATCH_OPTIONS = { batchSize: 200, concurrency: 3 };
 
 /** Returns a working copy of a locked `state` in which everything due at `now` has been applied. */
 export const beginSettledUpdate = (state: CoupleState, now: Date) => {
@@ -62,19 +63,29 @@ export const settleOneCouple = ({ clock, database }: ServerContext, coupleId: st
     if (state) await saveUpdates(manager, [beginSettledUpdate(state, clock.now())]);
   });
 
-/** Settles every couple that is due, `batchSize` in each transaction. */
+/** Settles every couple that is due, `batchSize` in each of up to `concurrency` transactions at once. */
 export const settleDueCouples = async (
   { clock, database }: Pick<ServerContext, "clock" | "database">,
-  batchSize = SETTLEMENT_BATCH_SIZE,
+  { batchSize, concurrency } = DEFAULT_BATCH_OPTIONS,
 ) => {
-  let settledCount: number;
-  do {
-    settledCount = await database.transaction(async (manager) => {
+  const settleBatch = () =>
+    database.transaction(async (manager) => {
       const now = clock.now();
       const states = await lockDueCoupleStates(manager, { now, limit: batchSize });
       const updates = states.map((state) => beginSettledUpdate(state, now));
       await saveUpdates(manager, updates, { priority: JOB_PRIORITY.scheduled });
       return states.length;
     });
-  } while (settledCount === batchSize);
+
+  const settleRemainingBatches = async () => {
+    let settledCount: number;
+    do settledCount = await settleBatch();
+    while (settledCount === batchSize);
+  };
+
+  if ((await settleBatch()) < batchSize) return;
+  const workers = Array.from({ length: concurrency }, settleRemainingBatches);
+  // A failure is thrown only once no transaction is left running.
+  await Promise.allSettled(workers);
+  await Promise.all(workers);
 };

@@ -181,3 +181,12 @@ describe("after three weeks of downtime", () => {
     expect(await countNotices(server, alex, "giftUnlocked")).toBe(1);
   });
 });
+
+test("more due couples than fit in one round of batches are each settled once", async () => {
+  const couples = await Promise.all(Array.from({ length: 5 }, () => createCoupleWithGoal(server)));
+  setClock("2027-01-18T00:00:00.000Z");
+
+  await settleDueCouples(server.context, { batchSize: 1, concurrency: 2 });
+
+  for (const { alex } of couples) expect(await countNotices(server, alex, "recapReady")).toBe(1);
+});
