@@ -36,7 +36,7 @@ describe.each([
 
   test("has two opened gifts and two wrapped ones", async () => {
     const gifts = [
-      ...(await alex.callRoute("listOpenedGifts")).items,
+      ...(await alex.callRoute("listPastGifts")).items,
       ...(await alex.callRoute("getHome")).gifts,
     ];
     expect(gifts.map(({ status }) => status)).toEqual(["opened", "opened", "wrapped", "wrapped"]);

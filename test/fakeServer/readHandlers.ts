@@ -79,7 +79,7 @@ export const readHandlers: Handlers = {
   },
   listGoals: (context) => toSinglePage(listGoals(context).map(toGoalView)),
   getGoal: (context, { params }) => toGoalView(requireRecord(listGoals(context), params.id)),
-  listOpenedGifts: (context) =>
+  listPastGifts: (context) =>
     toSinglePage(
       listGifts(context)
         .filter(({ status }) => status === "opened")

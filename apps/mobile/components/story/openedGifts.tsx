@@ -34,17 +34,17 @@ const OpenedGift = ({ gift }: { gift: ReadableGift }) => {
         )}
       </View>
       <Text variant="caption" numberOfLines={2} className="text-center">
-        From {giver.isMe ? "you" : giver.name}
+        {gift.status === "withdrawn" ? "Never opened" : `From ${giver.isMe ? "you" : giver.name}`}
       </Text>
     </Pressable>
   );
 };
 
 export const OpenedGifts = () => {
-  const { items = [], hasNextPage, loadMore } = useApiList("listOpenedGifts", { query: {} });
+  const { items = [], hasNextPage, loadMore } = useApiList("listPastGifts", { query: {} });
   if (items.length === 0) return null;
   return (
-    <Section title="Opened gifts">
+    <Section title="Gifts">
       <View className="-m-1 flex-row flex-wrap">
         {items.map((gift) => gift.type !== "wrapped" && <OpenedGift key={gift.id} gift={gift} />)}
       </View>

@@ -12,7 +12,7 @@ export const ROUTES_BY_TOPIC: Record<ChangeTopic, RouteName[]> = {
   couple: [],
   liveSessions: [],
   goals: ["listGoals", "getGoal", "listRecaps", "getRecap", "getStory", "listCheckIns"],
-  gifts: ["getGift", "listOpenedGifts"],
+  gifts: ["getGift", "listPastGifts"],
   checkIns: ["listCheckIns", "getCheckIn", "getRecap", "getStoryMonth"],
   messages: ["listMessages", "listCheckIns", "getCheckIn", "getRecap"],
 };

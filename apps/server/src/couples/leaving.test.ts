@@ -138,6 +138,16 @@ describe("when Alex leaves", () => {
     await expectApiError(getGift(sam, samRecords.receivedGift), 404, "notFound");
   });
 
+  test("a withdrawn gift is listed for its giver alone", async () => {
+    const { alex, samRecords } = await createCoupleWithHistory();
+
+    await leaveCouple(alex);
+
+    expect((await alex.callRoute("listPastGifts")).items).toMatchObject([
+      { id: samRecords.receivedGift.id },
+    ]);
+  });
+
   test("Sam loses sight of an opened gift", async () => {
     const { alex, sam, samRecords } = await createCoupleWithHistory();
     await server.setTime("2027-01-18T00:00:00Z");
@@ -146,7 +156,7 @@ describe("when Alex leaves", () => {
     await leaveCouple(alex);
 
     await expectApiError(getGift(sam, samRecords.receivedGift), 404, "notFound");
-    expect((await sam.callRoute("listOpenedGifts")).items).toEqual([]);
+    expect((await sam.callRoute("listPastGifts")).items).toMatchObject([{ giverId: sam.id }]);
   });
 
   test("repeating the request does not end a newer couple", async () => {

@@ -160,7 +160,7 @@ describe("an unlocked gift", () => {
     await openGift(alex, gift);
 
     expect((await alex.callRoute("getHome")).gifts).toEqual([]);
-    expect((await alex.callRoute("listOpenedGifts")).items).toMatchObject([
+    expect((await alex.callRoute("listPastGifts")).items).toMatchObject([
       { id: gift.id, status: "opened", text: "Our beach" },
     ]);
   });

@@ -3,6 +3,7 @@ import type { GiftRecord } from "@bothways/core/records";
 import { canViewGift } from "@bothways/core/rules/visibility";
 import { toGiftView } from "@bothways/core/views/gifts";
 import { GiftEntity } from "@bothways/db/entities/gifts";
+import { In } from "typeorm";
 
 import type { UserContext } from "../context";
 import { findVisiblePage, type RecordCollection } from "../lib/visibleRecords";
@@ -21,10 +22,11 @@ export const getGift = async (context: UserContext, id: string) => {
   return toGiftView(gift, context);
 };
 
-export const listOpenedGifts = async (context: UserContext, { cursor }: { cursor?: string }) => {
+export const listPastGifts = async (context: UserContext, { cursor }: { cursor?: string }) => {
   const { records, nextCursor } = await findVisiblePage(context, GIFTS, {
     cursor,
-    where: { status: "opened" },
+    // A withdrawn gift is marked with a couple that no longer exists, so only its giver finds it.
+    where: { status: In(["opened", "withdrawn"]) },
   });
   return { items: records.map((gift) => toGiftView(gift, context)), nextCursor };
 };

@@ -45,7 +45,7 @@ const recordReceiverView = async (type) => {
     openGift: { params: { id } },
     updateGift: { params: { id }, body: { type: "note", text: "Mine" } },
     wrapGift: { body: { id, type: "note", text: "Mine" } },
-    listOpenedGifts: {},
+    listPastGifts: {},
     listGoals: {},
     listMessages: { query: { giftId: id } },
     listRecaps: {},

@@ -116,7 +116,7 @@ describe("after 51 one-week goals in a row", () => {
 
   test.each([
     ["listGoals", "id", goalIds],
-    ["listOpenedGifts", "id", giftIds],
+    ["listPastGifts", "id", giftIds],
     ["listRecaps", "weekStart", weekStarts],
   ])("%s is paged newest first", async (route, key, expectedKeys) => {
     const pages = await readPages(viewer, route);

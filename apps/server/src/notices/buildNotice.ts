@@ -9,6 +9,8 @@ import { CheckInEntity, LiveSessionEntity } from "@bothways/db/entities/activity
 import { GiftEntity } from "@bothways/db/entities/gifts";
 import { GoalEntity } from "@bothways/db/entities/goals";
 import { MessageEntity } from "@bothways/db/entities/messages";
+import { format } from "date-fns/format";
+import { parseISO } from "date-fns/parseISO";
 import { subMinutes } from "date-fns/subMinutes";
 import { type EntityManager, IsNull, MoreThan } from "typeorm";
 
@@ -140,7 +142,7 @@ const buildContent: ContentBuilder<NoticeEvent["kind"]> = async (scope, event) =
     case "recapReady":
       return {
         title: "Your weekly recap is ready",
-        body: "See how the week went.",
+        body: `See how the week of ${format(parseISO(event.weekStart), "d MMMM")} went.`,
         target: { screen: "recap", weekStart: event.weekStart },
       };
     default:

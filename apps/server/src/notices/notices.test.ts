@@ -93,7 +93,7 @@ describe("a message sent twice", async () => {
 
   test.each([
     ["nudge", { text: "One chapter?" }, "Alex nudged you", "One chapter?"],
-    ["cheer", {}, "Alex cheered you on", "You're doing well."],
+    ["cheer", {}, "Alex cheered you on", "A cheer for showing up."],
     ["drawing", { mediaKey: await uploadImage(alex) }, "Alex drew you something", "Tap to see it."],
     ["picture", { mediaKey: await uploadImage(alex) }, "Alex sent you a picture", "Tap to see it."],
     [

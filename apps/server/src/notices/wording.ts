@@ -14,7 +14,7 @@ export const DISCREET_TEXT = { title: "Bothways", body: "Something new is waitin
 /** The body of a notice about a message that has no text. */
 export const DEFAULT_MESSAGE_BODIES: Record<MessageKind, string> = {
   nudge: "A gentle push for your goal.",
-  cheer: "You're doing well.",
+  cheer: "A cheer for showing up.",
   drawing: "Tap to see it.",
   picture: "Tap to see it.",
   hintRequest: "Give a little away about your gift.",

@@ -80,8 +80,8 @@ export const giftRoutes = {
     body: giftContentSchema,
     response: giftSchema,
   },
-  listOpenedGifts: {
-    summary: "List opened gifts, given and received",
+  listPastGifts: {
+    summary: "List opened gifts, given and received, and the user's own withdrawn ones",
     method: "get",
     path: "/gifts",
     access: "signedIn",
