@@ -7,7 +7,8 @@ import { Button } from "@/components/ui/button";
 import { ScreenFrame } from "@/components/ui/screen";
 import type { Account } from "@/data/account";
 import { connectAccount } from "@/data/connection";
-import { AccountContext, HomeContext } from "@/data/contexts";
+import { AccountContext } from "@/data/contexts";
+import { HomeProvider } from "@/data/homeProvider";
 import { useOverlaidHome } from "@/data/hooks/home";
 
 import { ThemedNavigationContainer } from "./container";
@@ -29,11 +30,11 @@ const HomeLoader = () => {
   }
 
   return (
-    <HomeContext value={home}>
+    <HomeProvider home={home}>
       <ThemedNavigationContainer>
         <SignedInStack />
       </ThemedNavigationContainer>
-    </HomeContext>
+    </HomeProvider>
   );
 };
 

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useMutation } from "@tanstack/react-query";
 import { View } from "react-native";
 
+import { CheckInWeek } from "@/components/checkIns/checkInWeek";
 import { CheerBadge, CheerButton } from "@/components/checkIns/cheer";
 import { formatCheckInTime, formatCheckInTitle } from "@/components/checkIns/wording";
 import { QueryFallback } from "@/components/error/queryFallback";
@@ -89,6 +90,7 @@ const CheckInDetail = ({ checkIn }: { checkIn: CheckInEntry }) => {
         <CheerBadge checkIn={checkIn} />
         {checkIn.queueItem && <QueueStatus item={checkIn.queueItem} />}
       </View>
+      <CheckInWeek checkIn={checkIn} />
     </Screen>
   );
 };

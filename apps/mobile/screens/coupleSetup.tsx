@@ -12,7 +12,7 @@ import { useApiWrite } from "@/data/hooks/api";
 import type { ScreenProps } from "@/navigation/routes";
 
 export const CoupleSetupScreen = ({ navigation }: ScreenProps<"CoupleSetup">) => {
-  const { me } = useHome();
+  const { me, hasHistory } = useHome();
   const { mutate, isPending, error } = useMutation({
     mutationFn: useApiWrite("createCouple", ["couple"]),
   });
@@ -39,10 +39,12 @@ export const CoupleSetupScreen = ({ navigation }: ScreenProps<"CoupleSetup">) =>
       <View className="grow justify-center gap-2">
         <Logo />
         <Text variant="title" className="pt-4 text-center">
-          It takes two, {me.displayName}
+          {hasHistory ? "Whenever you're ready" : `It takes two, ${me.displayName}`}
         </Text>
         <Text className="text-center text-muted-foreground">
-          One of you invites, and the other joins.
+          {hasHistory
+            ? "Everything you wrote is still yours."
+            : "One of you invites, and the other joins."}
         </Text>
       </View>
     </Screen>

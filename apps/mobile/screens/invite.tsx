@@ -1,6 +1,5 @@
 import { InviteCard } from "@/components/couple/inviteCard";
 import { SetupLinks } from "@/components/couple/setupLinks";
-import { UnpairedBanner } from "@/components/couple/unpairedBanner";
 import { Button } from "@/components/ui/button";
 import { Screen } from "@/components/ui/screen";
 import { useAccount, useHome } from "@/data/contexts";
@@ -25,7 +24,6 @@ export const InviteScreen = ({ navigation }: ScreenProps<"Invite">) => {
         </>
       }
     >
-      <UnpairedBanner />
       <InviteCard couple={couple} />
       <Button
         variant="ghost"

@@ -16,12 +16,12 @@ export const LeaveCoupleScreen = () => {
     {
       icon: "eye-off",
       text: partner
-        ? `You and ${partnerName} stop seeing each other's, including gifts you've opened.`
+        ? `You and ${partnerName} stop seeing everything the other wrote, opened gifts included.`
         : "Your invite code stops working.",
     },
     {
       icon: "flag",
-      text: "Your current goal ends. Gifts that haven't been opened go back to whoever wrapped them.",
+      text: "Any goal of yours ends. Gifts that haven't been opened go back to whoever wrapped them.",
     },
   ];
   if (hasMembership) {

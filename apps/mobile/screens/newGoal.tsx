@@ -1,7 +1,8 @@
-import { goalFieldsSchema } from "@bothways/core/contract/goals";
+import { getWeekdayIndex } from "@bothways/core/calendar/dates";
+import { type Goal, goalFieldsSchema } from "@bothways/core/contract/goals";
 import { DEFAULT_GOAL_LENGTH_WEEKS } from "@bothways/core/limits";
 import { formatGoalTitle, getPartnerName } from "@bothways/core/text/phrases";
-import { StackActions } from "@react-navigation/native";
+import { StackActions, useNavigation } from "@react-navigation/native";
 import { useStore } from "@tanstack/react-form";
 import { useEffect, useState } from "react";
 
@@ -18,7 +19,8 @@ import { Button } from "@/components/ui/button";
 import { Screen } from "@/components/ui/screen";
 import { useAccount, useHome } from "@/data/contexts";
 import { useApiWrite } from "@/data/hooks/api";
-import { useCurrentGoals, usePartnerName } from "@/data/hooks/home";
+import { useCurrentGoals, useIsSharedGoal, usePartnerName } from "@/data/hooks/home";
+import { useToday } from "@/data/hooks/time";
 import { createId } from "@/lib/ids";
 import { RETURN_TO_ROOT, type ScreenProps } from "@/navigation/routes";
 
@@ -27,10 +29,22 @@ const DEFAULT_VALUES = {
   emoji: "",
   weeklyTarget: 3,
   lengthWeeks: DEFAULT_GOAL_LENGTH_WEEKS,
-  start: "nextMonday",
 };
 
-export const NewGoalScreen = ({ navigation, route }: ScreenProps<"FirstGoal" | "NewGoal">) => {
+const JoinInsteadButton = ({ goal }: { goal: Goal }) => {
+  const navigation = useNavigation();
+  const partnerName = usePartnerName();
+  if (useIsSharedGoal(goal)) return null;
+  return (
+    <Button
+      variant="ghost"
+      label={`Or join ${partnerName}: ${formatGoalTitle(goal)}`}
+      onPress={() => navigation.navigate("JoinGoal", { goalId: goal.id })}
+    />
+  );
+};
+
+export const NewGoalScreen = ({ route }: ScreenProps<"FirstGoal" | "NewGoal">) => {
   const isFirstGoal = route.name === "FirstGoal";
   const { onboarding } = useAccount();
   const { me, partner, gifts } = useHome();
@@ -39,12 +53,18 @@ export const NewGoalScreen = ({ navigation, route }: ScreenProps<"FirstGoal" | "
   const partnerGoal = partnerGoals.activeGoal ?? partnerGoals.draft;
   const needsGift = !gifts.some((gift) => gift.giverId === me.id && gift.status === "wrapped");
 
+  const isMonday = getWeekdayIndex(useToday()) === 0;
   const [id] = useState(createId);
   const createGoal = useApiWrite("createGoal", ["goals", "gifts"]);
   const finishScreen = useFinishScreen();
   const { form, submit, isSubmitting, submitError } = useSchemaForm({
     schema: goalFieldsSchema,
-    defaultValues: { ...DEFAULT_VALUES, ...route.params },
+    // A goal ends on a Monday, and going again that day should not leave a week empty.
+    defaultValues: {
+      ...DEFAULT_VALUES,
+      ...route.params,
+      start: route.params && isMonday ? "today" : "nextMonday",
+    },
     onSubmit: async (fields) => {
       await createGoal({ body: { id, ...fields } });
       // After the first goal, the root screen changes by itself.
@@ -60,7 +80,7 @@ export const NewGoalScreen = ({ navigation, route }: ScreenProps<"FirstGoal" | "
 
   return (
     <Screen
-      title="What do you want to do more of?"
+      title={"What do you want to do more\u00A0of?"}
       description={`${getPartnerName(partner)} picks their own.`}
       action={
         isFirstGoal && (
@@ -99,13 +119,7 @@ export const NewGoalScreen = ({ navigation, route }: ScreenProps<"FirstGoal" | "
       <form.Field name="start">
         {(field) => <NewGoalStart value={field.state.value} onChange={field.handleChange} />}
       </form.Field>
-      {partnerGoal && (
-        <Button
-          variant="ghost"
-          label={`Or join ${partnerName}: ${formatGoalTitle(partnerGoal)}`}
-          onPress={() => navigation.navigate("JoinGoal", { goalId: partnerGoal.id })}
-        />
-      )}
+      {partnerGoal && <JoinInsteadButton goal={partnerGoal} />}
     </Screen>
   );
 };

@@ -3,6 +3,7 @@ import { View } from "react-native";
 
 import { InviteCard } from "@/components/couple/inviteCard";
 import { SetupLinks } from "@/components/couple/setupLinks";
+import { UnpairedBanner } from "@/components/couple/unpairedBanner";
 import { QueryFallback } from "@/components/error/queryFallback";
 import { LegalLinks } from "@/components/membership/legalLinks";
 import { PlanPicker } from "@/components/membership/planPicker";
@@ -63,6 +64,7 @@ export const PaywallScreen = ({ navigation, route }: ScreenProps<"Paywall" | "Re
           message="Waiting for your partner's membership. You can also get it yourself."
         />
       )}
+      <UnpairedBanner />
       <FactList facts={BENEFITS} />
       <Plans />
       {couple && !partner && <InviteCard couple={couple} />}

@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { Linking } from "react-native";
 
 import { InviteCard } from "@/components/couple/inviteCard";
 import { LegalLinks } from "@/components/membership/legalLinks";
@@ -8,12 +9,26 @@ import { ButtonRow, Row, RowGroup } from "@/components/ui/rows";
 import { Screen } from "@/components/ui/screen";
 import { Section } from "@/components/ui/section";
 import { useHome } from "@/data/contexts";
+import { useStoreStatus } from "@/data/hooks/membership";
 
 const CoupleSettings = () => {
   const navigation = useNavigation();
   const { partner, couple } = useHome();
   const membershipSummary = useMembershipSummary();
-  if (!couple) return null;
+  const managementUrl = useStoreStatus()?.managementUrl;
+
+  if (!couple) {
+    // Billing carries on after leaving a couple.
+    return managementUrl ? (
+      <RowGroup>
+        <ButtonRow
+          icon="credit-card"
+          label="Manage your membership in the store"
+          onPress={() => Linking.openURL(managementUrl)}
+        />
+      </RowGroup>
+    ) : null;
+  }
 
   return (
     <Section title={partner ? `You and ${partner.displayName}` : "Your couple"}>

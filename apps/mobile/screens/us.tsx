@@ -1,10 +1,10 @@
-import { countRemainingDays, getWeekStart } from "@bothways/core/calendar/dates";
-import { formatCount } from "@bothways/core/text/phrases";
+import { getWeekStart } from "@bothways/core/calendar/dates";
 import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { useEffect, useRef } from "react";
 
 import { InviteCard } from "@/components/couple/inviteCard";
 import { UnpairedBanner } from "@/components/couple/unpairedBanner";
+import { describeRemainingDays } from "@/components/goals/wording";
 import { LapseBanner } from "@/components/membership/lapseBanner";
 import { ConnectionBanner } from "@/components/queue/connectionBanner";
 import { RefusedItemCard } from "@/components/queue/refusedItemCard";
@@ -49,6 +49,7 @@ const useInterruptedCheckIn = () => {
 export const UsScreen = () => {
   const { me, partner, couple, latestUnreadMessage } = useHome();
   const { activeGoal, draft } = useCurrentGoals(me.id);
+  const goal = activeGoal ?? draft;
   const today = useToday();
   useGiftRevealPrompt();
   useInterruptedCheckIn();
@@ -56,7 +57,7 @@ export const UsScreen = () => {
   return (
     <Screen
       title="Us"
-      description={`${formatWeekRange(getWeekStart(today))} · ${formatCount(countRemainingDays(today), "day")} left`}
+      description={`${formatWeekRange(getWeekStart(today))} · ${describeRemainingDays(today)}`}
       action={<MessagesButton />}
     >
       <ConnectionBanner />
@@ -66,10 +67,9 @@ export const UsScreen = () => {
       {latestUnreadMessage && <UnreadMessage message={latestUnreadMessage} />}
       <RefusedItemCard />
       <UnlockedGiftCard />
-      {activeGoal && <OwnGoalCard goal={activeGoal} />}
-      {draft && <OwnGoalCard goal={draft} />}
-      {!activeGoal && !draft && <NoGoalCard />}
+      {goal ? <OwnGoalCard goal={goal} /> : <NoGoalCard />}
       {partner && <PartnerCards partner={partner} />}
+      {activeGoal && draft && <OwnGoalCard goal={draft} />}
       {couple && !partner && <InviteCard couple={couple} />}
       <NextGiftButton />
     </Screen>

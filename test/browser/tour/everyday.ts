@@ -9,7 +9,7 @@ export const tourEveryday: Tour = async ({ server, openPhone, inspect }) => {
   for (const [button, name, visibleText, exitButton] of [
     [/^Messages/, "messages", "It involves a train", "Back"],
     ["Ask for a hint", "hints", "It involves a train", "Back"],
-    [/^Edit /, "edit-goal", "Ill or away?", "Back"],
+    [/^Edit /, "edit-goal", "Unwell or away?", "Back"],
     ["Join this goal", "join-goal", "One goal at a time", "Back"],
     ["Send a drawing", "drawing", "Send drawing", "Back"],
     ["Nudge", "nudge", "Send nudge", "Close"],

@@ -32,6 +32,11 @@ const suggestTime = (date: string, now: Date) => {
   return earliestTime > EVENING_TIME ? earliestTime : EVENING_TIME;
 };
 
+export const suggestYesterday = (now: Date) => {
+  const date = addCalendarDays(getDeviceDate(now), -1);
+  return { date, time: suggestTime(date, now) };
+};
+
 export const WhenField = ({ value, onChange }: WhenFieldProps) => {
   const now = useNow();
   const today = getDeviceDate(now);

@@ -1,15 +1,10 @@
-import { type ComponentProps, lazy, Suspense } from "react";
+import { type ComponentProps, Suspense } from "react";
 import { ActivityIndicator } from "react-native";
 
-import { loadSkia } from "@/lib/platform/skia";
 import { useColor } from "@/lib/styles";
 
+import { DrawingEditor } from "../skia/lazyViews";
 import { FixedScreen } from "../ui/screen";
-
-const DrawingEditor = lazy(async () => {
-  await loadSkia();
-  return { default: (await import("./editor")).DrawingEditor };
-});
 
 type DrawingPageProps = ComponentProps<typeof DrawingEditor> & {
   title: string;

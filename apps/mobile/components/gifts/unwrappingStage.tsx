@@ -1,20 +1,15 @@
 import type { Hue } from "@bothways/core/contract/users";
-import { lazy, type PropsWithChildren, Suspense, useState } from "react";
+import { type PropsWithChildren, Suspense, useState } from "react";
 import { ErrorBoundary } from "react-error-boundary";
 import { type LayoutRectangle, View } from "react-native";
 import type { SharedValue } from "react-native-reanimated";
 
-import { loadSkia } from "@/lib/platform/skia";
+import { Unwrapping } from "../skia/lazyViews";
 
 const CONFETTI_HEIGHT = 104;
 
 /** The height of the area under the heading in which the box is drawn. */
 export const GIFT_BOX_AREA_HEIGHT = 360;
-
-const Unwrapping = lazy(async () => {
-  await loadSkia();
-  return { default: (await import("./unwrapping")).Unwrapping };
-});
 
 type UnwrappingStageProps = PropsWithChildren<{ progress: SharedValue<number>; hue: Hue }>;
 

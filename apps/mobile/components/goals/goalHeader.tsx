@@ -1,9 +1,8 @@
 import { formatGoalTitle } from "@bothways/core/text/phrases";
-import type { PropsWithChildren } from "react";
-import { Pressable, useWindowDimensions, View } from "react-native";
+import type { PropsWithChildren, ReactNode } from "react";
+import { Pressable, View } from "react-native";
 
 import { usePerson } from "@/data/hooks/home";
-import { mergeClassNames } from "@/lib/styles";
 
 import { Avatar } from "../people/avatar";
 import { Icon } from "../ui/icon";
@@ -13,60 +12,47 @@ type GoalHeaderProps = PropsWithChildren<{
   goal: { ownerId: string; title: string; emoji: string | null };
   /** Follows the owner's name under the title. */
   detail: string;
+  /** Share the title's line, so that their coming and going does not rewrap `detail`. */
+  badges?: ReactNode;
   onEdit?: () => void;
 }>;
 
-// Past either of these, the title gets a line to itself.
-const MAX_INLINE_FONT_SCALE = 1.3;
-const MAX_INLINE_TITLE_LENGTH = 24;
-
-/** The owner and title of a goal card. `children` are its badges and count. */
-export const GoalHeader = ({ goal, detail, onEdit, children }: GoalHeaderProps) => {
-  const owner = usePerson(goal.ownerId);
-  const isLongTitle =
-    useWindowDimensions().fontScale > MAX_INLINE_FONT_SCALE ||
-    goal.title.length > MAX_INLINE_TITLE_LENGTH;
-  const titleClassName = mergeClassNames(
-    "min-h-11 shrink grow flex-row items-center gap-2",
-    isLongTitle ? "basis-full" : "basis-[9rem]",
-  );
+const GoalTitle = ({ goal, onEdit }: Pick<GoalHeaderProps, "goal" | "onEdit">) => {
   const title = (
-    <>
-      <Avatar userId={goal.ownerId} />
-      <View className="flex-1">
-        <View className="flex-row items-center gap-0.5">
-          <Text variant="heading" className="shrink">
-            {formatGoalTitle(goal)}
-          </Text>
-          {onEdit && <Icon name="chevron-right" color="muted-foreground" />}
-        </View>
-        <Text variant="caption">
-          {owner.label} · {detail}
-        </Text>
-      </View>
-    </>
+    <Text variant="heading" className="shrink">
+      {formatGoalTitle(goal)}
+    </Text>
   );
-
+  if (!onEdit) return title;
   return (
-    <View className="flex-row flex-wrap items-center justify-end gap-x-2">
-      {onEdit ? (
-        <Pressable
-          role="button"
-          aria-label={`Edit ${goal.title}, ${detail}`}
-          onPress={onEdit}
-          className={`${titleClassName} active:opacity-60`}
-        >
-          {title}
-        </Pressable>
-      ) : (
-        <View className={titleClassName}>{title}</View>
-      )}
-      <View className="max-w-full flex-row flex-wrap items-center justify-end gap-2">
-        {children}
-      </View>
-    </View>
+    <Pressable
+      role="button"
+      aria-label={`Edit ${goal.title}`}
+      onPress={onEdit}
+      className="-my-2.5 min-h-11 shrink grow flex-row items-center gap-0.5 py-2.5 active:opacity-60"
+    >
+      {title}
+      <Icon name="chevron-right" color="muted-foreground" />
+    </Pressable>
   );
 };
+
+/** The owner and title of a goal card. `children` go at the end of the row. */
+export const GoalHeader = ({ goal, detail, badges, onEdit, children }: GoalHeaderProps) => (
+  <View className="flex-row flex-wrap items-center justify-end gap-2">
+    <Avatar userId={goal.ownerId} />
+    <View className="shrink grow basis-1/2">
+      <View className="min-h-6 flex-row flex-wrap items-center justify-between gap-1">
+        <GoalTitle goal={goal} onEdit={onEdit} />
+        <View className="max-w-full flex-row flex-wrap gap-1">{badges}</View>
+      </View>
+      <Text variant="caption">
+        {usePerson(goal.ownerId).label} · {detail}
+      </Text>
+    </View>
+    {children}
+  </View>
+);
 
 export const WeekCount = ({
   week,

@@ -41,7 +41,7 @@ export const RestWeeks = ({ goal }: { goal: Goal }) => {
   if (weeks.length === 0) return null;
 
   return (
-    <Field label="Ill or away?">
+    <Field label="Unwell or away?">
       <RowGroup>
         {weeks.map((week) => (
           <RestWeekSwitch key={week.id} week={week} />

@@ -1,11 +1,5 @@
-import {
-  addCalendarWeeks,
-  countRemainingDays,
-  getNextMonday,
-  getWeekStart,
-} from "@bothways/core/calendar/dates";
+import { addCalendarWeeks, getNextMonday, getWeekStart } from "@bothways/core/calendar/dates";
 import { MAX_START_DELAY_WEEKS } from "@bothways/core/limits";
-import { formatCount } from "@bothways/core/text/phrases";
 import { useState } from "react";
 import { View } from "react-native";
 
@@ -16,6 +10,7 @@ import { Field } from "../form/field";
 import { DateTimeInput } from "../ui/dateTimeInput";
 import { OptionCard } from "../ui/optionCard";
 import { Text } from "../ui/text";
+import { describeRemainingDays } from "./wording";
 
 type StartFieldProps = {
   /** `"today"`, `"nextMonday"` or a Monday's date. */
@@ -46,7 +41,11 @@ export const StartField = ({ value, onChange }: StartFieldProps) => {
         />
         <OptionCard
           title="Today"
-          description={`This week has ${formatCount(countRemainingDays(today), "day")} left`}
+          description={
+            today === getWeekStart(today)
+              ? "With a full week"
+              : `This week has ${describeRemainingDays(today)}`
+          }
           isSelected={value === "today"}
           onSelect={() => onChange("today")}
         />

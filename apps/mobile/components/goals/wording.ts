@@ -1,4 +1,9 @@
-import { addCalendarWeeks, getNextMonday, type LocalDate } from "@bothways/core/calendar/dates";
+import {
+  addCalendarWeeks,
+  countRemainingDays,
+  getNextMonday,
+  type LocalDate,
+} from "@bothways/core/calendar/dates";
 import type { Goal } from "@bothways/core/contract/goals";
 import { formatCount } from "@bothways/core/text/phrases";
 
@@ -14,7 +19,10 @@ export const describeGoalResult = (goal: Goal) =>
   )}`;
 
 export const describeTarget = (weeklyTarget: number) =>
-  weeklyTarget === 1 ? "once a week" : `${weeklyTarget} times a week`;
+  `${["once", "twice"][weeklyTarget - 1] ?? `${weeklyTarget} times`} a week`;
+
+export const describeRemainingDays = (today: LocalDate) =>
+  `${formatCount(countRemainingDays(today), "day")} left`;
 
 export const describeStart = (startDate: LocalDate, today: LocalDate) =>
   startDate === getNextMonday(today) ? "Starts Monday" : `Starts Monday ${formatDate(startDate)}`;

@@ -25,8 +25,8 @@ export const WeekResult = ({ week, userId }: { week: RecapWeek; userId: string }
     <GoalHeader
       goal={{ ownerId: userId, title: week.goalTitle, emoji: week.goalEmoji }}
       detail={`week ${week.weekIndex + 1} of ${week.goalLengthWeeks}`}
+      badges={<WeekBadges week={week} userId={userId} />}
     >
-      <WeekBadges week={week} userId={userId} />
       <WeekCount week={week} period="that week" />
     </GoalHeader>
     <DayCells week={week} today={useOwnerToday(userId)} hue={usePerson(userId).hue} />

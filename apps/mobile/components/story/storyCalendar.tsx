@@ -48,7 +48,10 @@ const DayHalves = ({ userIds }: { userIds: string[] }) => {
 const CalendarDay = ({ date, userIds }: { date: LocalDate; userIds: string[] }) => {
   const { me, partner } = useHome();
   const isToday = date === useToday();
-  const names = userIds.map((userId) => (userId === me.id ? "you" : partner?.displayName));
+  const names = [
+    userIds.includes(me.id) && "you",
+    partner && userIds.includes(partner.id) && partner.displayName,
+  ].filter(Boolean);
   return (
     <View
       accessible

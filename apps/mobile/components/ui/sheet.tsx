@@ -15,6 +15,7 @@ import { SheetDialog } from "./sheetPlatform";
 import { Text } from "./text";
 
 const MIN_BACKDROP_HEIGHT = 16;
+const DRAG_THRESHOLD = 8;
 
 export const IsInSheetContext = createContext(false);
 
@@ -52,6 +53,8 @@ export const Sheet = ({ title, description, hasUnsavedInput = false, children }:
           animationConfigs={animationConfigs}
           backgroundComponent={SheetBackground}
           handleComponent={null}
+          // Leaves sideways drags to the content.
+          activeOffsetY={[-DRAG_THRESHOLD, DRAG_THRESHOLD]}
           enablePanDownToClose={!hasUnsavedInput}
           keyboardBlurBehavior="restore"
           topInset={insets.top + MIN_BACKDROP_HEIGHT}

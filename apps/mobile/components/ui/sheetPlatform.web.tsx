@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { Modal } from "react-native";
 
 import type { SheetDialogProps } from "./sheetPlatform";
@@ -7,7 +8,7 @@ export { TextInput as SheetTextInput } from "react-native";
 
 /** react-native-web's Modal traps focus, returns it on close, and dismisses on Escape. */
 export const SheetDialog = ({ label, onDismiss, children }: SheetDialogProps) => (
-  <Modal transparent aria-label={label} onRequestClose={onDismiss}>
+  <Modal transparent visible={useIsFocused()} aria-label={label} onRequestClose={onDismiss}>
     {children}
   </Modal>
 );

@@ -10,6 +10,7 @@ import { playTapHaptic } from "@/lib/haptics";
 import { createId } from "@/lib/ids";
 
 import { SubmitButton } from "../form/submitButton";
+import { describeRemainingDays } from "../goals/wording";
 import { useMemberAction } from "../membership/useMemberAction";
 import { Button } from "../ui/button";
 import { ButtonPair } from "../ui/buttonPair";
@@ -24,7 +25,7 @@ const StartTodayButton = ({ goal }: { goal: Goal }) => {
   return (
     <SubmitButton
       variant="outline"
-      label="Start today instead"
+      label={`Start today, with ${describeRemainingDays(useToday())}`}
       isLoading={isPending}
       error={error}
       onPress={withMembership(startToday)}

@@ -31,7 +31,7 @@ export const UnlockedGiftCard = () => {
 export const NextGiftButton = () => {
   const navigation = useNavigation();
   const withMembership = useMemberAction();
-  const { me, goals, gifts } = useHome();
+  const { me, partner, goals, gifts, hasHistory } = useHome();
   const partnerName = usePartnerName();
   const partnerGoals = goals.filter((goal) => goal.ownerId !== me.id);
   const waitingGift = gifts.find((gift) => gift.giverId === me.id && gift.goalId === null);
@@ -48,6 +48,8 @@ export const NextGiftButton = () => {
       />
     );
   }
+  // Just after a split is no time to suggest one.
+  if (!partner && hasHistory) return null;
   // A goal that has no gift already asks for one on its own card.
   if (partnerGoals.some((goal) => !gifts.some((gift) => gift.goalId === goal.id))) return null;
   const label = partnerGoals.length > 0 ? "Wrap the next gift" : `Wrap a gift for ${partnerName}`;

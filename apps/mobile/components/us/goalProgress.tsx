@@ -52,15 +52,19 @@ export const GoalProgress = ({ goal, onEdit }: { goal: Goal; onEdit?: () => void
 
   const details = [
     week ? `week ${weekIndex + 1} of ${goal.lengthWeeks}` : describeTarget(goal.weeklyTarget),
-    isShared && "shared goal",
+    isShared && "shared",
     partnerTime && `${partnerTime} there`,
   ];
 
   return (
     <>
       {isMe && week && <WeekCelebration key={week.id} week={week} />}
-      <GoalHeader goal={goal} detail={details.filter(Boolean).join(" · ")} onEdit={onEdit}>
-        <StatusBadge goal={goal} week={week} />
+      <GoalHeader
+        goal={goal}
+        detail={details.filter(Boolean).join(" · ")}
+        badges={<StatusBadge goal={goal} week={week} />}
+        onEdit={onEdit}
+      >
         {week && <WeekCount week={week} period="this week" />}
       </GoalHeader>
       {week ? <DayCells week={week} today={today} hue={hue} /> : <WaitingStatus goal={goal} />}

@@ -3,14 +3,15 @@ import { getEarliestCheckInTime } from "@bothways/core/rules/clientTime";
 import { findWeekByDate } from "@bothways/core/rules/weekProgress";
 import { useNavigation } from "@react-navigation/native";
 
-import { useHome } from "@/data/contexts";
+import { useAccount, useHome } from "@/data/contexts";
 import { useNow } from "@/data/hooks/time";
 import { getDeviceDate } from "@/lib/formatDates";
 
+import { suggestYesterday } from "../checkIns/whenField";
 import { GoAgainButton } from "../goals/goAgainButton";
 import { GoalHeader } from "../goals/goalHeader";
 import { WeekCells } from "../goals/weekCells";
-import { describeGoalResult } from "../goals/wording";
+import { describeGoalResult, describeTarget } from "../goals/wording";
 import { useMemberAction } from "../membership/useMemberAction";
 import { Button } from "../ui/button";
 import { ButtonPair } from "../ui/buttonPair";
@@ -20,9 +21,8 @@ import { Text } from "../ui/text";
 
 const describeEnding = (goal: Goal) => {
   if (goal.status === "completed") return "You saw it through. What's next?";
-  return goal.abandonReason === "noWeekMet"
-    ? "This one didn't fit, and that's all right. A smaller target might."
-    : "Ready when you are.";
+  if (goal.abandonReason !== "noWeekMet") return "Ready when you are.";
+  return `This one didn't fit, and that's all right. ${goal.weeklyTarget > 1 ? "A smaller target might." : "Another time, or another goal."}`;
 };
 
 /** On the Monday after a goal ran out, Sunday is still within reach of a backdated check-in. */
@@ -30,11 +30,31 @@ const canStillCheckIn = (goal: Goal, now: Date) =>
   (goal.status === "completed" || goal.abandonReason === "noWeekMet") &&
   findWeekByDate(goal, getDeviceDate(getEarliestCheckInTime(now))) !== undefined;
 
+const LateCheckInButton = ({ goal }: { goal: Goal }) => {
+  const navigation = useNavigation();
+  const withMembership = useMemberAction();
+  const { checkInDraft } = useAccount();
+  const now = useNow();
+  if (!canStillCheckIn(goal, now)) return null;
+
+  const openSheet = () => {
+    void checkInDraft.update({ backdatedTo: suggestYesterday(now) });
+    navigation.navigate("NewCheckIn", { goalId: goal.id });
+  };
+  return (
+    <Button
+      variant="ghost"
+      label="Add a check-in for yesterday"
+      onPress={withMembership(openSheet)}
+      className="-my-1"
+    />
+  );
+};
+
 export const NoGoalCard = () => {
   const navigation = useNavigation();
   const withMembership = useMemberAction();
   const { me, gifts, lastEndedGoal: goal } = useHome();
-  const now = useNow();
   const hasWaitingGift = gifts.some(
     (gift) => gift.receiverId === me.id && gift.status === "wrapped",
   );
@@ -53,7 +73,14 @@ export const NoGoalCard = () => {
 
   return (
     <Card>
-      <GoalHeader goal={goal} detail={describeGoalResult(goal)} />
+      <GoalHeader
+        goal={goal}
+        detail={
+          goal.weeks.some((week) => week.status === "met")
+            ? describeGoalResult(goal)
+            : describeTarget(goal.weeklyTarget)
+        }
+      />
       <WeekCells goal={goal} hue={me.hue} hasGift={goal.status === "completed" || hasWaitingGift} />
       <Text variant="description">
         {describeEnding(goal)}
@@ -63,14 +90,7 @@ export const NoGoalCard = () => {
         <GoAgainButton goal={goal} />
         <Button variant="outline" label="New goal" onPress={openGoalSetup} />
       </ButtonPair>
-      {canStillCheckIn(goal, now) && (
-        <Button
-          variant="ghost"
-          label="Add a check-in for yesterday"
-          onPress={withMembership(() => navigation.navigate("NewCheckIn", { goalId: goal.id }))}
-          className="-my-1"
-        />
-      )}
+      <LateCheckInButton goal={goal} />
     </Card>
   );
 };

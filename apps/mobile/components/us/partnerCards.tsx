@@ -4,6 +4,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { PropsWithChildren } from "react";
 import { View } from "react-native";
 
+import { useHome } from "@/data/contexts";
 import { useCurrentGoals, useGoalGift, usePerson } from "@/data/hooks/home";
 
 import { useMemberAction } from "../membership/useMemberAction";
@@ -41,6 +42,9 @@ export const PartnerCards = ({ partner }: { partner: Partner }) => {
   const { name } = usePerson(partner.id);
   const { activeGoal, draft } = useCurrentGoals(partner.id);
   const recentCheckIn = useRecentCheckIn();
+  const isGiftUnlocked = useHome().gifts.some(
+    (gift) => gift.receiverId === partner.id && gift.status === "unlocked",
+  );
   const goal = activeGoal ?? draft;
 
   if (!goal) {
@@ -50,7 +54,9 @@ export const PartnerCards = ({ partner }: { partner: Partner }) => {
           <Avatar userId={partner.id} />
           <View className="flex-1">
             <Text variant="heading">{name}</Text>
-            <Text variant="caption">No goal right now</Text>
+            <Text variant="caption">
+              {isGiftUnlocked ? "Saw it through, and can open your gift" : "No goal right now"}
+            </Text>
           </View>
         </View>
         <ComposeBar />
@@ -61,8 +67,8 @@ export const PartnerCards = ({ partner }: { partner: Partner }) => {
   return (
     <>
       <PartnerGoalCard goal={goal}>
-        {recentCheckIn && <RecentCheckIn checkIn={recentCheckIn} />}
         <ComposeBar cheeredCheckInId={recentCheckIn?.id} />
+        {recentCheckIn && <RecentCheckIn checkIn={recentCheckIn} />}
       </PartnerGoalCard>
       {activeGoal && draft && <PartnerGoalCard goal={draft} />}
     </>
