@@ -13,10 +13,11 @@ type AppOptions = Pick<Services, "apiUrl" | "platform" | "storage"> & {
   user: { id: string; token: string };
   /** Aborted when the app is killed, after which none of its disk operations completes. */
   lifetime: AbortController;
+  loadsHistory: boolean;
 };
 
 /** Runs the app's data layer without React, signed in as `user`, with Us and History observing it. */
-export const startApp = async ({ user, lifetime, ...services }: AppOptions) => {
+export const startApp = async ({ user, lifetime, loadsHistory, ...services }: AppOptions) => {
   const { platform, storage } = services;
   const credentials = { userId: user.id, token: user.token };
   const revokeToken = async () => {};
@@ -31,7 +32,11 @@ export const startApp = async ({ user, lifetime, ...services }: AppOptions) => {
   const historyOptions = getListOptions(account.api, "listCheckIns", { query: {} });
   const observers = [
     new QueryObserver(cache.queryClient, { ...homeOptions, retry: false }),
-    new InfiniteQueryObserver(cache.queryClient, { ...historyOptions, retry: false }),
+    new InfiniteQueryObserver(cache.queryClient, {
+      ...historyOptions,
+      retry: false,
+      enabled: loadsHistory,
+    }),
   ];
   for (const observer of observers) observer.subscribe(() => {});
 

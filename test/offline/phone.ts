@@ -23,7 +23,7 @@ const createLockManager = () => {
 const blockForever = () => new Promise<never>(() => {});
 
 /** A device with a disk and a network of its own. Apps that run on it at once behave as browser tabs. */
-export const createPhone = async (serverUrl: string) => {
+export const createPhone = async (serverUrl: string, { loadsHistory = true } = {}) => {
   const disk = createDisk();
   const network = await startNetwork(serverUrl);
   const runExclusively = createLockManager();
@@ -56,6 +56,7 @@ export const createPhone = async (serverUrl: string) => {
     const app = await startApp({
       user,
       lifetime,
+      loadsHistory,
       apiUrl: network.url,
       storage: createStorage(disk, { runOperation, onWrite }),
       platform: {

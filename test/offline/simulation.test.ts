@@ -50,7 +50,7 @@ const describeStoredRecords = async (viewer) => {
 
 test.concurrent.for(couples)(
   "every item is stored, counted and notified exactly once through random faults, with seed $seed",
-  { timeout: 600_000 },
+  { timeout: 180_000 * phoneCount },
   async (couple, { expect, task }) => {
     const { sam, goal } = couple;
     const { plannedItems, faultNames, wrongCounts } = await simulatePhone({

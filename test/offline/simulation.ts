@@ -78,7 +78,7 @@ const listFaults = (killApp: () => void) =>
 export const simulatePhone = async (options: SimulationOptions) => {
   const plannedItems = planItems(options);
   const getRandom = createRandom(`${options.seed} faults`);
-  const phone = await createPhone(options.serverUrl);
+  const phone = await createPhone(options.serverUrl, { loadsHistory: false });
   const faultNames: string[] = [];
   const wrongCounts: { shown: number; expected: number }[] = [];
   const savedIds = new Set<string>();

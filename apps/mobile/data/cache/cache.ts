@@ -6,7 +6,8 @@ import { type Query, QueryClient } from "@tanstack/react-query";
 import { isOnScreen, trimPages } from "./pages";
 import { HOME_QUERY_KEY, ROUTES_BY_TOPIC } from "./queryKeys";
 
-const REFRESH_DEBOUNCE_MS = 30;
+const MIN_DEBOUNCE_MS = 30;
+const MAX_DEBOUNCE_MS = 1000;
 const MAX_QUERY_RETRIES = 2;
 
 export const createQueryClient = () =>
@@ -32,6 +33,7 @@ export const createCache = () => {
   const queryClient = createQueryClient();
   const scheduledTopics = new Set<ChangeTopic>();
   let refreshTimer: ReturnType<typeof setTimeout> | undefined;
+  let debounceMs = MIN_DEBOUNCE_MS;
   let runningRefreshCount = 0;
   const idleCallbacks: (() => void)[] = [];
 
@@ -56,12 +58,15 @@ export const createCache = () => {
     }
     await queryClient.invalidateQueries(filter);
     runningRefreshCount -= 1;
-    if (runningRefreshCount === 0 && refreshTimer === undefined)
-      for (const callback of idleCallbacks.splice(0)) callback();
+    if (runningRefreshCount > 0 || refreshTimer !== undefined) return;
+    debounceMs = MIN_DEBOUNCE_MS;
+    for (const callback of idleCallbacks.splice(0)) callback();
   };
 
   /** `refresh`, but a burst of calls, such as a draining queue makes, causes one refetch. */
   const scheduleRefresh = (topics: ChangeTopic[]) => {
+    // Cancelling a refetch shows that the burst's calls are further apart than the debounce.
+    if (runningRefreshCount > 0) debounceMs = Math.min(debounceMs * 2, MAX_DEBOUNCE_MS);
     void queryClient.cancelQueries(filterByTopics(topics));
     for (const topic of topics) scheduledTopics.add(topic);
     clearTimeout(refreshTimer);
@@ -69,7 +74,7 @@ export const createCache = () => {
       refreshTimer = undefined;
       void refresh([...scheduledTopics]);
       scheduledTopics.clear();
-    }, REFRESH_DEBOUNCE_MS);
+    }, debounceMs);
   };
 
   const updateHome = (update: (home: Home) => Home) => {

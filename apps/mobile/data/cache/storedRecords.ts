@@ -8,6 +8,9 @@ import type { Cache } from "./cache";
 import { type ListData, mapPageItems } from "./pages";
 import { getQueryKey } from "./queryKeys";
 
+// A long backlog would otherwise grow the first page without bound. The refetch restores what is cut off.
+const MAX_FIRST_PAGE_LENGTH = 100;
+
 const addToList = <Item extends CheckIn | Message>(
   { queryClient }: Cache,
   queryKey: QueryKey,
@@ -16,7 +19,7 @@ const addToList = <Item extends CheckIn | Message>(
   queryClient.setQueryData<ListData<Item>>(queryKey, (data) =>
     mapPageItems(data, (items, pageIndex) =>
       pageIndex === 0
-        ? mergeNewestFirst(items, [record])
+        ? mergeNewestFirst(items, [record]).slice(0, MAX_FIRST_PAGE_LENGTH)
         : items.filter(({ id }) => id !== record.id),
     ),
   );

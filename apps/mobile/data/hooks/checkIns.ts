@@ -1,5 +1,6 @@
 import type { CheckIn } from "@bothways/core/contract/checkIns";
 import type { RouteRequest } from "@bothways/core/contract/routes";
+import { useIsFocused } from "@react-navigation/native";
 import { useSyncExternalStore } from "react";
 
 import { hasErrorCode } from "@/lib/errors";
@@ -14,7 +15,7 @@ import { useApiList, useApiQuery, useApiWrite } from "./api";
 /** The check-ins of `authorId`, or of both partners, with queued ones in place. */
 export const useCheckIns = (authorId: string | undefined) => {
   const { queue, userId } = useAccount();
-  const queuedItems = useStore(queue);
+  const queuedItems = useStore(queue, { isSubscribed: useIsFocused() });
   const { items, ...list } = useApiList("listCheckIns", { query: { userId: authorId } });
   const includesOwn = authorId === undefined || authorId === userId;
   return { ...list, items: overlayCheckIns(items, includesOwn ? queuedItems : [], userId) };

@@ -9,7 +9,7 @@ import { useStore } from "@/lib/stores/useStore";
 import { getOtherHue } from "@/lib/styles";
 
 import { getHomeOptions } from "../cache/queryOptions";
-import { useAccount, useHome } from "../contexts";
+import { useAccount, useHome, usePeople } from "../contexts";
 import { overlayHome } from "../queue/overlay";
 import { useNow } from "./time";
 
@@ -25,14 +25,14 @@ export const useOverlaidHome = () => {
 
 /** False from the moment of expiry, which the server sends no event for. */
 export const useHasMembership = () =>
-  isMembershipActive(useHome().couple?.membershipExpiresAt ?? null, useNow());
+  isMembershipActive(usePeople().couple?.membershipExpiresAt ?? null, useNow());
 
 /** The partner's name for use inside a sentence. */
-export const usePartnerName = () => useHome().partner?.displayName ?? "your partner";
+export const usePartnerName = () => usePeople().partner?.displayName ?? "your partner";
 
 /** The user with `userId`, or otherwise their partner, present or future. */
 export const usePerson = (userId: string | null | undefined) => {
-  const { me, partner } = useHome();
+  const { me, partner } = usePeople();
   if (userId === me.id)
     return { isMe: true, name: me.displayName ?? "", label: "You", hue: me.hue };
   const name = getPartnerName(partner);
@@ -41,7 +41,7 @@ export const usePerson = (userId: string | null | undefined) => {
 
 /** Today's date where the goal's owner is. */
 export const useOwnerToday = (ownerId: string) => {
-  const { partner } = useHome();
+  const { partner } = usePeople();
   const now = useNow();
   return ownerId === partner?.id
     ? getDateAtOffset(now, partner.utcOffsetMinutes)

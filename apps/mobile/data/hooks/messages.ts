@@ -8,7 +8,7 @@ import type { LocalImage } from "@/lib/localImage";
 import { useStore } from "@/lib/stores/useStore";
 
 import { addSentMessage } from "../cache/storedRecords";
-import { useAccount, useHome, useServices } from "../contexts";
+import { useAccount, usePeople, useServices } from "../contexts";
 import { createMessageItem, type MessageContent } from "../queue/createItem";
 import { overlayMessages } from "../queue/overlay";
 import { useApiList, useApiWrite } from "./api";
@@ -40,7 +40,7 @@ export const useMessages = (giftId?: string) => {
 export const useSendMessage = () => {
   const { imageStore, queue } = useAccount();
   const { clock } = useServices();
-  const { partner } = useHome();
+  const { partner } = usePeople();
   return async ({ image, ...content }: MessageContent & { image?: LocalImage }) => {
     if (!partner) throw new ApiError("notYourPartner");
     const imageFileName = image ? await imageStore.saveImage(image).catch(throwSaveFailure) : null;
