@@ -35,23 +35,22 @@ export const ComposeScreen = ({
   const sendMessage = useComposer();
   const isPickingPhoto = useIsPickingPhoto();
   const finishScreen = useFinishScreen();
-  const { form, submit, isSubmitting, submitError } = useSchemaForm({
+  const { form, submit, isEdited, isSubmitting, submitError } = useSchemaForm({
     schema: formSchema,
     defaultValues: DEFAULT_VALUES,
-    onSubmit: async ({ text, image }) => {
-      await sendMessage({ kind, text, image: image ?? undefined });
+    onSubmit: async (values) => {
+      await sendMessage({ kind, text: values.text, image: values.image ?? undefined });
       finishScreen();
     },
   });
-  const { text, image } = useStore(form.store, (state) => state.values);
-  const hasUnsavedInput = text !== "" || image !== null;
+  const image = useStore(form.store, (state) => state.values.image);
   const isPicture = kind === "picture";
-  useDiscardGuard(hasUnsavedInput);
+  useDiscardGuard(isEdited);
 
   return (
     <Sheet
       title={isPicture ? `Send ${partnerName} a picture` : `Nudge ${partnerName}`}
-      hasUnsavedInput={hasUnsavedInput}
+      hasUnsavedInput={isEdited}
     >
       {isPicture ? (
         <PhotoField photo={image} onChange={(photo) => form.setFieldValue("image", photo)} />

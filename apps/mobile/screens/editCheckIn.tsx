@@ -1,6 +1,5 @@
 import { checkInNoteSchema } from "@bothways/core/contract/checkIns";
 import { TEXT_LIMITS } from "@bothways/core/limits";
-import { useStore } from "@tanstack/react-form";
 import { z } from "zod";
 
 import { SubmitButton } from "@/components/form/submitButton";
@@ -26,7 +25,7 @@ const EditCheckInSheet = ({ checkIn }: { checkIn: CheckInEntry }) => {
   const isPickingPhoto = useIsPickingPhoto();
   const finishScreen = useFinishScreen();
   const defaultValues: FormValues = { note: checkIn.note ?? "", photo: getRemoteImage(checkIn) };
-  const { form, submit, isSubmitting, submitError } = useSchemaForm({
+  const { form, submit, isEdited, isSubmitting, submitError } = useSchemaForm({
     schema: formSchema,
     defaultValues,
     onSubmit: async ({ note, photo }) => {
@@ -34,7 +33,6 @@ const EditCheckInSheet = ({ checkIn }: { checkIn: CheckInEntry }) => {
       finishScreen();
     },
   });
-  const isEdited = useStore(form.store, (state) => !state.isDefaultValue);
   useDiscardGuard(isEdited);
 
   return (

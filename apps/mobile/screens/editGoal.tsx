@@ -2,7 +2,6 @@ import { getNextMonday, type LocalDate } from "@bothways/core/calendar/dates";
 import { type Goal, goalFieldsSchema } from "@bothways/core/contract/goals";
 import { canChangeStart, listUnstartedWeeks } from "@bothways/core/rules/weekProgress";
 import { useNavigation } from "@react-navigation/native";
-import { useStore } from "@tanstack/react-form";
 
 import { SubmitButton } from "@/components/form/submitButton";
 import { useDiscardGuard } from "@/components/form/useDiscardGuard";
@@ -46,7 +45,7 @@ const EditGoalForm = ({ goal }: { goal: Goal }) => {
   const currentStart = getStartChoice(goal, today);
   const updateGoal = useApiWrite("updateGoal", ["goals"]);
   const finishScreen = useFinishScreen();
-  const { form, submit, isSubmitting, submitError } = useSchemaForm({
+  const { form, submit, isEdited, isSubmitting, submitError } = useSchemaForm({
     schema: formSchema,
     defaultValues: {
       title: goal.title,
@@ -62,7 +61,7 @@ const EditGoalForm = ({ goal }: { goal: Goal }) => {
       finishScreen();
     },
   });
-  useDiscardGuard(useStore(form.store, (state) => !state.isDefaultValue));
+  useDiscardGuard(isEdited);
 
   return (
     <Screen

@@ -1,7 +1,6 @@
 import type { Gift } from "@bothways/core/contract/gifts";
 import { hintTextSchema } from "@bothways/core/contract/messages";
 import { TEXT_LIMITS } from "@bothways/core/limits";
-import { useStore } from "@tanstack/react-form";
 import { useMutation } from "@tanstack/react-query";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -25,13 +24,13 @@ const answerSchema = z.object({ text: hintTextSchema.refine(Boolean, "Write a hi
 const HintAnswerForm = ({ gift }: { gift: Gift }) => {
   const withMembership = useMemberAction();
   const sendMessage = useSendMessage();
-  const { form, submit, isSubmitting, submitError } = useSchemaForm({
+  const { form, submit, isEdited, isSubmitting, submitError } = useSchemaForm({
     schema: answerSchema,
     defaultValues: { text: "" },
     resetsOnSuccess: true,
     onSubmit: ({ text }) => sendMessage({ kind: "hintAnswer", text, giftId: gift.id }),
   });
-  useDiscardGuard(useStore(form.store, (state) => !state.isDefaultValue));
+  useDiscardGuard(isEdited);
 
   return (
     <>

@@ -14,7 +14,7 @@ import { EmptyState } from "@/components/ui/emptyState";
 import { FixedScreen } from "@/components/ui/screen";
 import { SegmentedControl } from "@/components/ui/segmentedControl";
 import { Text } from "@/components/ui/text";
-import { useHome } from "@/data/contexts";
+import { usePeople } from "@/data/contexts";
 import { useCheckIns } from "@/data/hooks/checkIns";
 import { useToday } from "@/data/hooks/time";
 import { formatDate, formatYearSuffix } from "@/lib/formatDates";
@@ -66,7 +66,7 @@ const CheckInList = ({ userId }: { userId: string | undefined }) => {
 };
 
 export const HistoryScreen = () => {
-  const { me, partner } = useHome();
+  const { me, partner } = usePeople();
   const [filter, setFilter] = useState<"both" | "me" | "partner">("both");
   const userId = partner ? { both: undefined, me: me.id, partner: partner.id }[filter] : undefined;
   const options = [

@@ -3,9 +3,9 @@ import { type Goal, goalFieldsSchema } from "@bothways/core/contract/goals";
 import { DEFAULT_GOAL_LENGTH_WEEKS } from "@bothways/core/limits";
 import { formatGoalTitle, getPartnerName } from "@bothways/core/text/phrases";
 import { StackActions, useNavigation } from "@react-navigation/native";
-import { useStore } from "@tanstack/react-form";
-import { useEffect, useState } from "react";
+import { useState } from "react";
 
+import { LaterButton } from "@/components/form/laterButton";
 import { SubmitButton } from "@/components/form/submitButton";
 import { useDiscardGuard } from "@/components/form/useDiscardGuard";
 import { useFinishScreen } from "@/components/form/useFinishScreen";
@@ -17,8 +17,9 @@ import { TitleField } from "@/components/goals/titleField";
 import { useDraftReplacement } from "@/components/goals/useDraftReplacement";
 import { Button } from "@/components/ui/button";
 import { Screen } from "@/components/ui/screen";
-import { useAccount, useHome } from "@/data/contexts";
+import { useHome } from "@/data/contexts";
 import { useApiWrite } from "@/data/hooks/api";
+import { useFirstRunStep } from "@/data/hooks/firstRun";
 import { useCurrentGoals, useIsSharedGoal, usePartnerName } from "@/data/hooks/home";
 import { useToday } from "@/data/hooks/time";
 import { createId } from "@/lib/ids";
@@ -46,7 +47,7 @@ const JoinInsteadButton = ({ goal }: { goal: Goal }) => {
 
 export const NewGoalScreen = ({ route }: ScreenProps<"FirstGoal" | "NewGoal">) => {
   const isFirstGoal = route.name === "FirstGoal";
-  const { onboarding } = useAccount();
+  const finishFirstRun = useFirstRunStep(isFirstGoal);
   const { me, partner, gifts } = useHome();
   const partnerName = usePartnerName();
   const partnerGoals = useCurrentGoals(partner?.id);
@@ -57,7 +58,7 @@ export const NewGoalScreen = ({ route }: ScreenProps<"FirstGoal" | "NewGoal">) =
   const [id] = useState(createId);
   const createGoal = useApiWrite("createGoal", ["goals", "gifts"]);
   const finishScreen = useFinishScreen();
-  const { form, submit, isSubmitting, submitError } = useSchemaForm({
+  const { form, submit, isEdited, isSubmitting, submitError } = useSchemaForm({
     schema: goalFieldsSchema,
     // A goal ends on a Monday, and going again that day should not leave a week empty.
     defaultValues: {
@@ -72,26 +73,13 @@ export const NewGoalScreen = ({ route }: ScreenProps<"FirstGoal" | "NewGoal">) =
     },
   });
   const confirmAndSubmit = useDraftReplacement(submit);
-  useDiscardGuard(useStore(form.store, (state) => !state.isDefaultValue));
-
-  useEffect(() => {
-    if (isFirstGoal) void onboarding.update({ firstGoal: "started" });
-  }, [isFirstGoal, onboarding]);
+  useDiscardGuard(isEdited);
 
   return (
     <Screen
       title={"What do you want to do more\u00A0of?"}
       description={`${getPartnerName(partner)} picks their own.`}
-      action={
-        isFirstGoal && (
-          <Button
-            variant="ghost"
-            label="Later"
-            onPress={() => onboarding.update({ firstGoal: "finished" })}
-            className="-mt-1 -mr-2"
-          />
-        )
-      }
+      action={isFirstGoal && <LaterButton hasUnsavedInput={isEdited} onPostpone={finishFirstRun} />}
       footer={
         <SubmitButton
           label={needsGift ? `Next: wrap a gift for ${partnerName}` : "Set my goal"}

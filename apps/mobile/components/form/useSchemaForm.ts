@@ -1,4 +1,4 @@
-import { revalidateLogic, useForm } from "@tanstack/react-form";
+import { revalidateLogic, useForm, useStore } from "@tanstack/react-form";
 import { useMutation } from "@tanstack/react-query";
 import type { z } from "zod";
 
@@ -30,7 +30,8 @@ export const useSchemaForm = <Values, Output>({
   const submit = () => {
     if (!isPending) void form.handleSubmit();
   };
-  return { form, submit, isSubmitting: isPending, submitError: error };
+  const isEdited = useStore(form.store, (state) => !state.isDefaultValue);
+  return { form, submit, isEdited, isSubmitting: isPending, submitError: error };
 };
 
 type TextFieldApi = {

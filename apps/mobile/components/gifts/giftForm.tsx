@@ -1,7 +1,7 @@
 import type { ReadableGift } from "@bothways/core/contract/gifts";
 import { TEXT_LIMITS } from "@bothways/core/limits";
 import { useStore } from "@tanstack/react-form";
-import { type ReactNode, useState } from "react";
+import { useState } from "react";
 import { View } from "react-native";
 
 import { useHome } from "@/data/contexts";
@@ -10,6 +10,7 @@ import { usePartnerName } from "@/data/hooks/home";
 import { DrawingPage } from "../drawing/drawingPage";
 import type { Stroke } from "../drawing/strokes";
 import { ErrorMessage } from "../form/errorMessage";
+import { LaterButton } from "../form/laterButton";
 import { SubmitButton } from "../form/submitButton";
 import { TextField } from "../form/textField";
 import { useDiscardGuard } from "../form/useDiscardGuard";
@@ -36,21 +37,21 @@ const GIFT_IDEAS = [
   { label: "No chores", text: "A whole weekend with no chores. They're all mine." },
 ];
 
-type GiftFormProps = { gift?: ReadableGift; onSaved: () => void; action?: ReactNode };
+type GiftFormProps = { gift?: ReadableGift; onSaved: () => void; onPostpone?: () => void };
 
-export const GiftForm = ({ gift, onSaved, action }: GiftFormProps) => {
+export const GiftForm = ({ gift, onSaved, onPostpone }: GiftFormProps) => {
   const { me } = useHome();
   const partnerName = usePartnerName();
   const isPickingPhoto = useIsPickingPhoto();
   const [page, setPage] = useState<"form" | "drawing" | "preview">("form");
   const [strokes, setStrokes] = useState<Stroke[]>([]);
-  const { form, submit, isSubmitting, submitError, uploadProgress } = useGiftForm({
+  const { form, submit, isEdited, isSubmitting, submitError, uploadProgress } = useGiftForm({
     gift,
     onSaved,
   });
   const values = useStore(form.store, (state) => state.values);
-  const isEdited = useStore(form.store, (state) => !state.isDefaultValue);
-  useDiscardGuard((isEdited || strokes.length > 0) && !isSubmitting);
+  const hasUnsavedInput = isEdited || strokes.length > 0;
+  useDiscardGuard(hasUnsavedInput);
 
   const showForm = () => setPage("form");
   const image = getGiftImage(values);
@@ -84,7 +85,9 @@ export const GiftForm = ({ gift, onSaved, action }: GiftFormProps) => {
     <Screen
       title={gift ? "Change your gift" : `Wrap a gift for ${partnerName}`}
       description="It stays a surprise until their goal is complete."
-      action={action}
+      action={
+        onPostpone && <LaterButton hasUnsavedInput={hasUnsavedInput} onPostpone={onPostpone} />
+      }
       footer={
         <SubmitButton
           icon="gift"

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 
-import { useHome } from "@/data/contexts";
+import { usePeople } from "@/data/contexts";
 import { useHasMembership } from "@/data/hooks/home";
 
 import { Banner } from "../ui/banner";
@@ -8,7 +8,7 @@ import { Button } from "../ui/button";
 
 export const LapseBanner = () => {
   const navigation = useNavigation();
-  const { couple } = useHome();
+  const { couple } = usePeople();
   if (useHasMembership() || !couple) return null;
   return (
     <Banner icon="lock" message="Your membership has ended. Everything is still here to read.">

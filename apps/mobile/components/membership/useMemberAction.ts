@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 
-import { useHome } from "@/data/contexts";
+import { usePeople } from "@/data/contexts";
 import { useHasMembership } from "@/data/hooks/home";
 
 import { showToast } from "../ui/toast";
@@ -9,7 +9,7 @@ import { showToast } from "../ui/toast";
 export const useMemberAction = () => {
   const navigation = useNavigation();
   const hasMembership = useHasMembership();
-  const { couple } = useHome();
+  const { couple } = usePeople();
   return (action: () => unknown) => () => {
     if (hasMembership) action();
     else if (couple) navigation.navigate("Renew");

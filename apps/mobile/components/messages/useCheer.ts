@@ -4,9 +4,16 @@ import { useMemberAction } from "../membership/useMemberAction";
 import { showErrorToast } from "../ui/toast";
 import { useComposer } from "./useComposer";
 
+const DOUBLE_TAP_INTERVAL_MS = 500;
+
 /** Returns the handler of a one-tap cheer, for one check-in or for none in particular. */
 export const useCheer = (checkInId?: string) => {
   const withMembership = useMemberAction();
-  const { mutate } = useMutation({ mutationFn: useComposer(), onError: showErrorToast });
-  return withMembership(() => mutate({ kind: "cheer", checkInId }));
+  const { mutate, submittedAt } = useMutation({
+    mutationFn: useComposer(),
+    onError: showErrorToast,
+  });
+  return withMembership(() => {
+    if (Date.now() - submittedAt > DOUBLE_TAP_INTERVAL_MS) mutate({ kind: "cheer", checkInId });
+  });
 };
