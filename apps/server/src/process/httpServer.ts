@@ -1,7 +1,10 @@
 import { once } from "node:events";
-import { createServer, type RequestListener } from "node:http";
+import { createServer } from "node:http";
+
+import type { Express } from "express";
 
 import type { ServerContext } from "../context";
+import { createMessageClasses } from "../http/messageClasses";
 import { ConfigurationError } from "./runProgram";
 
 // Longer than the 60 seconds for which common reverse proxies keep an idle connection, so that the
@@ -10,10 +13,13 @@ const KEEP_ALIVE_TIMEOUT_MS = 75_000;
 const DRAIN_INTERVAL_MS = 50;
 
 export const startHttpServer = async (
-  { app, context }: { app: RequestListener; context: ServerContext },
+  { app, context }: { app: Express; context: ServerContext },
   { host, port }: { host: string; port: number },
 ) => {
-  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, app);
+  const server = createServer(
+    { ...createMessageClasses(app), keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
+    app,
+  );
   await once(server.listen(port, host), "listening").catch((error: Error) => {
     throw new ConfigurationError(`Cannot listen on HOST and PORT: ${error.message}`);
   });
