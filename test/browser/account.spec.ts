@@ -66,6 +66,20 @@ test("a new partner after a split sees the running goal and none of the earlier 
   await expect(getText(robinPage, "Check-ins will gather here")).toBeVisible();
 });
 
+test("after a split, the giver can still read a gift that was never opened", async ({
+  server,
+  openPhone,
+}) => {
+  const { alex, sam } = await createCoupleWithGoal(server);
+  await leaveCouple(alex);
+  const page = await openPhone({ user: sam });
+
+  await tapButton(page, "Recaps");
+  await tapButton(page, "Our story");
+
+  await expect(getButton(page, /Never opened/)).toContainText("Dinner is on me");
+});
+
 test("deleting an account clears the phone and leaves the partner their own records", async ({
   server,
   openPhone,

@@ -2,7 +2,7 @@ import { expect } from "@playwright/test";
 
 import { createGoal, createPairedCouple, signInUser, wrapGift } from "../server/scenarios";
 import { test } from "./support/fixtures";
-import { getButton, getCard, getHeading, getImage } from "./support/locators";
+import { getButton, getCard, getDialog, getHeading, getImage } from "./support/locators";
 import { fillField, selectOption, tapButton } from "./support/phone";
 import { requestSignInMail, signInByCode, submitName } from "./support/signIn";
 
@@ -94,4 +94,33 @@ test("a gift put off with Later is asked for on Us", async ({ server, openPhone 
   await tapButton(page, "Later");
 
   await expect(getButton(getCard(page, "Sam's next goal"), "Wrap a gift for Sam")).toBeVisible();
+});
+
+test("the first gift's note stays when the partner wraps theirs meanwhile", async ({
+  server,
+  openPhone,
+}) => {
+  const { alex, sam } = await createPairedCouple(server);
+  await createGoal(alex);
+  const page = await openPhone({ user: alex });
+  await fillField(page, "Your note", "A long letter");
+
+  await wrapGift(sam);
+  // The new name in the title shows that the phone has refetched since the gift was wrapped.
+  await sam.callRoute("updateMe", { body: { displayName: "Sammy" } });
+
+  await expect(getHeading(page, "Wrap a gift for Sammy")).toBeVisible();
+  await expect(page.getByLabel("Your note")).toHaveValue("A long letter");
+});
+
+test("Later asks before it discards the first gift's note", async ({ server, openPhone }) => {
+  const { alex } = await createPairedCouple(server);
+  await createGoal(alex);
+  const page = await openPhone({ user: alex });
+  await fillField(page, "Your note", "A long letter");
+
+  await tapButton(page, "Later");
+  await tapButton(getDialog(page, "Leave without saving?"), "Keep editing");
+
+  await expect(page.getByLabel("Your note")).toHaveValue("A long letter");
 });

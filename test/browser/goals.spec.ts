@@ -3,12 +3,12 @@ import { expect } from "@playwright/test";
 import { createCoupleWithGoal, wrapGift } from "../server/scenarios";
 import { test } from "./support/fixtures";
 import { getButton, getCard, getDialog, getHeading, getImage, getText } from "./support/locators";
-import { openTab, selectOption, tapButton, tapRow } from "./support/phone";
+import { openTab, selectOption, tapButton } from "./support/phone";
 
 test("a changed target applies from the next week", async ({ server, openPhone }) => {
   const { alex } = await createCoupleWithGoal(server);
   const page = await openPhone({ user: alex });
-  await tapRow(page, "Edit Read");
+  await tapButton(page, "Edit Read");
   await expect(getText(page, "A new target applies from Monday 18 January.")).toBeVisible();
 
   await selectOption(page, "5");
@@ -22,7 +22,7 @@ test("a changed target applies from the next week", async ({ server, openPhone }
 test("ending a goal keeps its gift wrapped for the next one", async ({ server, openPhone }) => {
   const { alex } = await createCoupleWithGoal(server);
   const page = await openPhone({ user: alex });
-  await tapRow(page, "Edit Read");
+  await tapButton(page, "Edit Read");
 
   await tapButton(page, "End goal");
   await tapButton(getDialog(page, "End “Read”?"), "End goal");
@@ -36,7 +36,7 @@ test("going back after ending the goal from the next goal's form returns to Us",
 }) => {
   const { alex } = await createCoupleWithGoal(server);
   const page = await openPhone({ user: alex });
-  await tapRow(page, "Edit Read");
+  await tapButton(page, "Edit Read");
   await tapButton(page, "Plan my next goal");
   await tapButton(page, "End my current goal instead");
   await tapButton(getDialog(page, "End “Read”?"), "End goal");
@@ -70,7 +70,7 @@ test("a rest week shows on the card, and beside its result in Recaps", async ({
 }) => {
   const { alex } = await createCoupleWithGoal(server);
   const page = await openPhone({ user: alex });
-  await tapRow(page, "Edit Read");
+  await tapButton(page, "Edit Read");
 
   await page.getByRole("switch", { name: "Rest 11–17 January" }).click();
   await tapButton(page, "Back");

@@ -4,6 +4,7 @@ import { createCoupleWithGoal, setTimezone } from "../server/scenarios";
 import { test } from "./support/fixtures";
 import { drawLine, expectImageLoaded, pickPhoto } from "./support/images";
 import { getButton, getCard, getImage } from "./support/locators";
+import { listNoticesOfKind } from "./support/notices";
 import { tapButton } from "./support/phone";
 
 test("a drawing, a picture, a timer and a photo check-in each reach the partner's open app, with one notice", async ({
@@ -33,6 +34,8 @@ test("a drawing, a picture, a timer and a photo check-in each reach the partner'
   await test.step("timer", async () => {
     await tapButton(alexPage, "Doing it now");
     await expect(partnerCard).toContainText(/Now \d:\d\d/);
+    // Checked before Finish, because the server drops this notice once the session has ended.
+    expect(await listNoticesOfKind(server, sam, "liveSession")).toHaveLength(1);
   });
 
   await test.step("photo check-in", async () => {

@@ -4,9 +4,9 @@ import { createImage } from "../../server/images";
 import { getImage } from "./locators";
 import { tapButton } from "./phone";
 
-/** Picks a generated JPEG of `size` from the library, and waits until the form shows it. */
-export const pickPhoto = async (page: Page, size = { width: 80, height: 60 }) => {
-  const buffer = await createImage(size).jpeg().toBuffer();
+/** Picks a generated JPEG from the library, and waits until the form shows it. */
+export const pickPhoto = async (page: Page) => {
+  const buffer = await createImage().jpeg().toBuffer();
   const fileChooser = page.waitForEvent("filechooser");
   await tapButton(page, "Library");
   await (await fileChooser).setFiles({ name: "photo.jpg", mimeType: "image/jpeg", buffer });
