@@ -15,9 +15,10 @@ export const ThemedNavigationContainer = ({ children }: PropsWithChildren) => {
     primary: foreground,
     border: useColor("border"),
   };
+  const { theme } = useUniwind();
   return (
     <NavigationContainer
-      theme={{ ...DefaultTheme, dark: useUniwind().theme === "dark", colors }}
+      theme={{ ...DefaultTheme, dark: theme === "dark", colors }}
       documentTitle={{ enabled: false }}
     >
       {children}

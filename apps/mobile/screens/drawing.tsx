@@ -12,6 +12,7 @@ export const DrawingScreen = () => {
   const [strokes, setStrokes] = useState<Stroke[]>([]);
   const sendMessage = useComposer();
   const finishScreen = useFinishScreen();
+  const partnerName = usePartnerName();
   useDiscardGuard(strokes.length > 0);
 
   const sendDrawing = async (image: LocalImage) => {
@@ -21,7 +22,7 @@ export const DrawingScreen = () => {
 
   return (
     <DrawingPage
-      title={`Draw for ${usePartnerName()}`}
+      title={`Draw for ${partnerName}`}
       strokes={strokes}
       setStrokes={setStrokes}
       submitLabel="Send drawing"

@@ -80,6 +80,7 @@ export const HintsScreen = ({
 }: ScreenProps<"Hints">) => {
   const { me, partner, gifts } = useHome();
   const partnerName = usePartnerName();
+  const bottomInset = useSafeAreaInsets().bottom;
   const wrappedGift = partner
     ? gifts.find((gift) => gift.id === giftId && gift.status === "wrapped")
     : undefined;
@@ -92,7 +93,7 @@ export const HintsScreen = ({
   return (
     <KeyboardAvoidingView
       behavior="padding"
-      keyboardVerticalOffset={-useSafeAreaInsets().bottom}
+      keyboardVerticalOffset={-bottomInset}
       style={{ flex: 1 }}
     >
       <FixedScreen

@@ -19,12 +19,15 @@ import { useCheckIns } from "@/data/hooks/checkIns";
 import { useToday } from "@/data/hooks/time";
 import { formatDate, formatYearSuffix } from "@/lib/formatDates";
 
-const MonthHeading = ({ date }: { date: string }) => (
-  <Text variant="title" className="px-4 pt-2 pb-3">
-    {formatDate(date, "MMMM")}
-    {formatYearSuffix(date, useToday())}
-  </Text>
-);
+const MonthHeading = ({ date }: { date: string }) => {
+  const today = useToday();
+  return (
+    <Text variant="title" className="px-4 pt-2 pb-3">
+      {formatDate(date, "MMMM")}
+      {formatYearSuffix(date, today)}
+    </Text>
+  );
+};
 
 const DayHeading = ({ date }: { date: string }) => (
   <View className="mx-4 border-t border-border py-3">

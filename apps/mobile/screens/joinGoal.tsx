@@ -33,10 +33,11 @@ const JoinGoalForm = ({ goal }: { goal: Goal }) => {
     },
   });
   const confirmAndSubmit = useDraftReplacement(submit);
+  const partnerName = usePartnerName();
 
   return (
     <Screen
-      title={`Join ${usePartnerName()}`}
+      title={`Join ${partnerName}`}
       description="The same goal at your own pace, with your own progress."
       footer={
         <SubmitButton

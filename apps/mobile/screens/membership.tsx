@@ -14,6 +14,7 @@ export const MembershipScreen = ({ navigation }: ScreenProps<"Membership">) => {
   const { membership } = useServices();
   const hasMembership = useHasMembership();
   const managementUrl = useStoreStatus()?.managementUrl;
+  const summary = useMembershipSummary();
 
   return (
     <Screen
@@ -24,7 +25,7 @@ export const MembershipScreen = ({ navigation }: ScreenProps<"Membership">) => {
         <Row
           icon={hasMembership ? "check-circle" : "lock"}
           label={hasMembership ? "Active" : "Not active"}
-          description={useMembershipSummary()}
+          description={summary}
         />
       </RowGroup>
       <View className="gap-2">

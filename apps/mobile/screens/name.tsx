@@ -16,6 +16,7 @@ import type { ScreenProps } from "@/navigation/routes";
 const formSchema = z.object({ displayName: displayNameSchema });
 
 export const NameScreen = ({ route }: ScreenProps<"Name" | "EditName">) => {
+  const partnerName = usePartnerName();
   const isEditing = route.name === "EditName";
   const updateProfile = useUpdateProfile();
   const finishScreen = useFinishScreen();
@@ -32,7 +33,7 @@ export const NameScreen = ({ route }: ScreenProps<"Name" | "EditName">) => {
   return (
     <Screen
       title="What's your name?"
-      description={`The one ${usePartnerName()} calls you is perfect.`}
+      description={`The one ${partnerName} calls you is perfect.`}
       onBack={isEditing ? undefined : confirmSignOut}
       footer={
         <SubmitButton

@@ -60,6 +60,7 @@ const CoupleSettings = () => {
 export const SettingsScreen = () => {
   const navigation = useNavigation();
   const { me } = useHome();
+  const confirmSignOut = useSignOut();
   return (
     <Screen title="Settings">
       <RowGroup>
@@ -89,7 +90,7 @@ export const SettingsScreen = () => {
             label="Export your story"
             onPress={() => navigation.navigate("Export")}
           />
-          <ButtonRow icon="log-out" label="Sign out" onPress={useSignOut()} />
+          <ButtonRow icon="log-out" label="Sign out" onPress={confirmSignOut} />
           <ButtonRow
             isDestructive
             icon="trash-2"

@@ -15,13 +15,14 @@ import { formatCheckInTime, formatCheckInTitle } from "./wording";
 
 export const CheckInRow = ({ checkIn }: { checkIn: CheckInEntry }) => {
   const { isMe } = usePerson(checkIn.userId);
+  const openCheckIn = useOpenCheckIn(checkIn);
   const photo = getEntryImage(checkIn);
   return (
     <View className="flex-row items-start gap-1 px-4 pb-3">
       <View className="flex-1">
         <Pressable
           role="button"
-          onPress={useOpenCheckIn(checkIn)}
+          onPress={openCheckIn}
           className="min-h-11 flex-row gap-3 pr-2 active:opacity-60"
         >
           <Avatar userId={checkIn.userId} />

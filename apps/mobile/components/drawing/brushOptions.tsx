@@ -28,12 +28,15 @@ const BrushOption = ({ label, isSelected, onSelect, children }: PropsWithChildre
   </Pressable>
 );
 
-const InkSwatch = ({ ink }: { ink: Ink }) => (
-  <View
-    className="size-8 rounded-full border border-muted-foreground/40"
-    style={{ backgroundColor: useColor(`ink-${ink}`) }}
-  />
-);
+const InkSwatch = ({ ink }: { ink: Ink }) => {
+  const inkColor = useColor(`ink-${ink}`);
+  return (
+    <View
+      className="size-8 rounded-full border border-muted-foreground/40"
+      style={{ backgroundColor: inkColor }}
+    />
+  );
+};
 
 export const InkOptions = ({ value, onChange }: { value: Ink; onChange: (ink: Ink) => void }) => (
   <View role="radiogroup" aria-label="Colour" className="flex-row justify-between">

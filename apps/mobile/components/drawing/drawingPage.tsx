@@ -11,18 +11,15 @@ type DrawingPageProps = ComponentProps<typeof DrawingEditor> & {
   onBack?: () => void;
 };
 
-export const DrawingPage = ({ title, onBack, ...editorProps }: DrawingPageProps) => (
-  <FixedScreen title={title} onBack={onBack}>
-    <Suspense
-      fallback={
-        <ActivityIndicator
-          aria-label="Loading"
-          color={useColor("muted-foreground")}
-          className="flex-1"
-        />
-      }
-    >
-      <DrawingEditor {...editorProps} />
-    </Suspense>
-  </FixedScreen>
-);
+export const DrawingPage = ({ title, onBack, ...editorProps }: DrawingPageProps) => {
+  const mutedColor = useColor("muted-foreground");
+  return (
+    <FixedScreen title={title} onBack={onBack}>
+      <Suspense
+        fallback={<ActivityIndicator aria-label="Loading" color={mutedColor} className="flex-1" />}
+      >
+        <DrawingEditor {...editorProps} />
+      </Suspense>
+    </FixedScreen>
+  );
+};

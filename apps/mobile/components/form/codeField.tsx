@@ -28,6 +28,9 @@ export const CodeField = ({
   onFilled,
   ...errors
 }: CodeFieldProps) => {
+  const textColor = useColor("foreground");
+  const borderColor = useColor("border");
+  const focusColor = useColor(error ? "destructive" : "primary");
   const error = errors.error ?? errors.submitError;
   const inputRef = useRef<OtpInputRef>(null);
   // OtpInput keeps its own text and drops any paste that has a space or a dash, so it is given clean text.
@@ -46,7 +49,7 @@ export const CodeField = ({
         type={type}
         numberOfDigits={length}
         hideStick
-        focusColor={useColor(error ? "destructive" : "primary")}
+        focusColor={focusColor}
         textInputProps={{
           "aria-label": label,
           autoCapitalize: "characters",
@@ -63,9 +66,9 @@ export const CodeField = ({
             flex: 1,
             height: 56,
             borderRadius: 8,
-            borderColor: useColor("border"),
+            borderColor,
           },
-          pinCodeTextStyle: { fontSize: 24, fontWeight: "600", color: useColor("foreground") },
+          pinCodeTextStyle: { fontSize: 24, fontWeight: "600", color: textColor },
         }}
       />
       <ErrorMessage error={error} />

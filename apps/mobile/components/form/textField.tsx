@@ -31,6 +31,7 @@ export const TextField = ({
   ...inputProps
 }: TextFieldProps) => {
   const Input = useContext(IsInSheetContext) ? SheetTextInput : TextInput;
+  const mutedColor = useColor("muted-foreground");
   const text = normalizeText(inputProps.value);
   const shownError =
     limit !== undefined && !isWithinTextLimit(text, limit) ? formatTextLimit(limit) : error;
@@ -41,7 +42,7 @@ export const TextField = ({
         {leading}
         <Input
           aria-label={label}
-          placeholderTextColor={useColor("muted-foreground")}
+          placeholderTextColor={mutedColor}
           textAlignVertical={inputProps.multiline ? "top" : "center"}
           className={mergeClassNames(
             "min-h-11 min-w-0 flex-1 rounded-control border px-3 py-2.5 text-[1rem] text-foreground web:outline-none",

@@ -17,28 +17,31 @@ type GiftContentProps = {
 };
 
 /** An unwrapped gift, framed in its giver's hue. */
-export const GiftContent = ({ giverId, image, text, onImageLoad }: GiftContentProps) => (
-  <Card className={`border-2 ${HUE_BORDERS[usePerson(giverId).hue]}`}>
-    {image && (
-      <ExpandablePicture
-        source={image}
-        label="The gift"
-        size="full"
-        hasNaturalHeight
-        onLoad={onImageLoad}
-      />
-    )}
-    {text ? (
-      <Text
-        selectable
-        className={mergeClassNames(
-          "text-lg",
-          !image && "px-2 py-8",
-          text.length <= MAX_CENTERED_TEXT_LENGTH && "text-center",
-        )}
-      >
-        {text}
-      </Text>
-    ) : null}
-  </Card>
-);
+export const GiftContent = ({ giverId, image, text, onImageLoad }: GiftContentProps) => {
+  const { hue } = usePerson(giverId);
+  return (
+    <Card className={`border-2 ${HUE_BORDERS[hue]}`}>
+      {image && (
+        <ExpandablePicture
+          source={image}
+          label="The gift"
+          size="full"
+          hasNaturalHeight
+          onLoad={onImageLoad}
+        />
+      )}
+      {text ? (
+        <Text
+          selectable
+          className={mergeClassNames(
+            "text-lg",
+            !image && "px-2 py-8",
+            text.length <= MAX_CENTERED_TEXT_LENGTH && "text-center",
+          )}
+        >
+          {text}
+        </Text>
+      ) : null}
+    </Card>
+  );
+};

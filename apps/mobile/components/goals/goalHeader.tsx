@@ -38,21 +38,24 @@ const GoalTitle = ({ goal, onEdit }: Pick<GoalHeaderProps, "goal" | "onEdit">) =
 };
 
 /** The owner and title of a goal card. `children` go at the end of the row. */
-export const GoalHeader = ({ goal, detail, badges, onEdit, children }: GoalHeaderProps) => (
-  <View className="flex-row flex-wrap items-center justify-end gap-2">
-    <Avatar userId={goal.ownerId} />
-    <View className="shrink grow basis-1/2">
-      <View className="min-h-6 flex-row flex-wrap items-center justify-between gap-1">
-        <GoalTitle goal={goal} onEdit={onEdit} />
-        <View className="max-w-full flex-row flex-wrap gap-1">{badges}</View>
+export const GoalHeader = ({ goal, detail, badges, onEdit, children }: GoalHeaderProps) => {
+  const { label } = usePerson(goal.ownerId);
+  return (
+    <View className="flex-row flex-wrap items-center justify-end gap-2">
+      <Avatar userId={goal.ownerId} />
+      <View className="shrink grow basis-1/2">
+        <View className="min-h-6 flex-row flex-wrap items-center justify-between gap-1">
+          <GoalTitle goal={goal} onEdit={onEdit} />
+          <View className="max-w-full flex-row flex-wrap gap-1">{badges}</View>
+        </View>
+        <Text variant="caption">
+          {label} · {detail}
+        </Text>
       </View>
-      <Text variant="caption">
-        {usePerson(goal.ownerId).label} · {detail}
-      </Text>
+      {children}
     </View>
-    {children}
-  </View>
-);
+  );
+};
 
 export const WeekCount = ({
   week,

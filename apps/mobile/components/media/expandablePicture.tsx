@@ -53,23 +53,26 @@ const ZoomablePicture = ({ source, label }: PictureProps) => {
   );
 };
 
-const PictureViewer = ({ onClose, ...picture }: PictureProps & { onClose: () => void }) => (
-  <Modal
-    statusBarTranslucent
-    navigationBarTranslucent
-    aria-label={picture.label}
-    onRequestClose={onClose}
-  >
-    <GestureHandlerRootView>
-      <View className="flex-1 overflow-hidden bg-background">
-        <ZoomablePicture {...picture} />
-        <View className="absolute right-0 p-2" style={{ top: useSafeAreaInsets().top }}>
-          <IconButton icon="x" label="Close" onPress={onClose} className="bg-background" />
+const PictureViewer = ({ onClose, ...picture }: PictureProps & { onClose: () => void }) => {
+  const topInset = useSafeAreaInsets().top;
+  return (
+    <Modal
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={picture.label}
+      onRequestClose={onClose}
+    >
+      <GestureHandlerRootView>
+        <View className="flex-1 overflow-hidden bg-background">
+          <ZoomablePicture {...picture} />
+          <View className="absolute right-0 p-2" style={{ top: topInset }}>
+            <IconButton icon="x" label="Close" onPress={onClose} className="bg-background" />
+          </View>
         </View>
-      </View>
-    </GestureHandlerRootView>
-  </Modal>
-);
+      </GestureHandlerRootView>
+    </Modal>
+  );
+};
 
 /** A picture that opens full screen when tapped. */
 export const ExpandablePicture = ({ className, ...picture }: PictureProps) => {

@@ -9,13 +9,14 @@ import { useCheer } from "./useCheer";
 export const ComposeBar = ({ cheeredCheckInId }: { cheeredCheckInId?: string }) => {
   const navigation = useNavigation();
   const withMembership = useMemberAction();
+  const sendCheer = useCheer(cheeredCheckInId);
   return (
     <View className="flex-row flex-wrap gap-2">
       <Button
         variant="outline"
         icon={MESSAGE_ICONS.cheer}
         label="Cheer"
-        onPress={useCheer(cheeredCheckInId)}
+        onPress={sendCheer}
         className="grow-8 px-2"
       />
       <Button

@@ -6,6 +6,9 @@ import { useComposer } from "./useComposer";
 
 const DOUBLE_TAP_INTERVAL_MS = 500;
 
+const isDoubleTap = (previousTapAtMs: number) =>
+  Date.now() - previousTapAtMs < DOUBLE_TAP_INTERVAL_MS;
+
 /** Returns the handler of a one-tap cheer, for one check-in or for none in particular. */
 export const useCheer = (checkInId?: string) => {
   const withMembership = useMemberAction();
@@ -14,6 +17,6 @@ export const useCheer = (checkInId?: string) => {
     onError: showErrorToast,
   });
   return withMembership(() => {
-    if (Date.now() - submittedAt > DOUBLE_TAP_INTERVAL_MS) mutate({ kind: "cheer", checkInId });
+    if (!isDoubleTap(submittedAt)) mutate({ kind: "cheer", checkInId });
   });
 };

@@ -37,6 +37,8 @@ const PartnerLines = ({ userId, weeks }: RecapSummary["partners"][number]) => (
 
 export const RecapCard = ({ recap }: { recap: RecapSummary }) => {
   const navigation = useNavigation();
+  const today = useToday();
+  const partnerName = usePartnerName();
   const { weekStart, partners } = recap;
   return (
     <Pressable
@@ -47,10 +49,10 @@ export const RecapCard = ({ recap }: { recap: RecapSummary }) => {
       <Card>
         <View className="flex-row items-center gap-2">
           <View className="flex-1 gap-0.5">
-            <Text variant="heading">{getRecapHeadline(recap, usePartnerName())}</Text>
+            <Text variant="heading">{getRecapHeadline(recap, partnerName)}</Text>
             <Text variant="caption">
               {formatWeekRange(weekStart)}
-              {formatYearSuffix(addCalendarDays(weekStart, 6), useToday())}
+              {formatYearSuffix(addCalendarDays(weekStart, 6), today)}
             </Text>
           </View>
           <Icon name="chevron-right" size={18} color="muted-foreground" />

@@ -20,15 +20,19 @@ export const WeekBadges = ({ week, userId }: { week: RecapWeek; userId: string }
   );
 };
 
-export const WeekResult = ({ week, userId }: { week: RecapWeek; userId: string }) => (
-  <>
-    <GoalHeader
-      goal={{ ownerId: userId, title: week.goalTitle, emoji: week.goalEmoji }}
-      detail={`week ${week.weekIndex + 1} of ${week.goalLengthWeeks}`}
-      badges={<WeekBadges week={week} userId={userId} />}
-    >
-      <WeekCount week={week} period="that week" />
-    </GoalHeader>
-    <DayCells week={week} today={useOwnerToday(userId)} hue={usePerson(userId).hue} />
-  </>
-);
+export const WeekResult = ({ week, userId }: { week: RecapWeek; userId: string }) => {
+  const today = useOwnerToday(userId);
+  const { hue } = usePerson(userId);
+  return (
+    <>
+      <GoalHeader
+        goal={{ ownerId: userId, title: week.goalTitle, emoji: week.goalEmoji }}
+        detail={`week ${week.weekIndex + 1} of ${week.goalLengthWeeks}`}
+        badges={<WeekBadges week={week} userId={userId} />}
+      >
+        <WeekCount week={week} period="that week" />
+      </GoalHeader>
+      <DayCells week={week} today={today} hue={hue} />
+    </>
+  );
+};

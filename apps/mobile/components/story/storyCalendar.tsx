@@ -74,16 +74,19 @@ const CalendarDay = ({ date, userIds }: { date: LocalDate; userIds: string[] }) 
   );
 };
 
-const LegendItem = ({ userId }: { userId: string }) => (
-  <View className="shrink flex-row items-center gap-1.5">
-    <View className="w-8">
-      <DayHalves userIds={[userId]} />
+const LegendItem = ({ userId }: { userId: string }) => {
+  const { label } = usePerson(userId);
+  return (
+    <View className="shrink flex-row items-center gap-1.5">
+      <View className="w-8">
+        <DayHalves userIds={[userId]} />
+      </View>
+      <Text variant="caption" className="shrink">
+        {label}
+      </Text>
     </View>
-    <Text variant="caption" className="shrink">
-      {usePerson(userId).label}
-    </Text>
-  </View>
-);
+  );
+};
 
 export const StoryCalendar = ({ firstDate }: { firstDate: LocalDate }) => {
   const { me, partner } = useHome();

@@ -19,14 +19,18 @@ const useBottomInset = () => {
 };
 
 /** The safe area, narrowed to a readable column on a wide window. */
-export const ScreenFrame = ({ children }: PropsWithChildren) => (
-  <View
-    className="flex-1 items-center bg-background"
-    style={{ paddingTop: useSafeAreaInsets().top, paddingBottom: useBottomInset() }}
-  >
-    <View className="w-full max-w-column flex-1">{children}</View>
-  </View>
-);
+export const ScreenFrame = ({ children }: PropsWithChildren) => {
+  const topInset = useSafeAreaInsets().top;
+  const bottomInset = useBottomInset();
+  return (
+    <View
+      className="flex-1 items-center bg-background"
+      style={{ paddingTop: topInset, paddingBottom: bottomInset }}
+    >
+      <View className="w-full max-w-column flex-1">{children}</View>
+    </View>
+  );
+};
 
 const BackButton = ({ onBack }: { onBack?: () => void }) => {
   const navigation = useNavigation();

@@ -7,8 +7,11 @@ import type { SheetDialogProps } from "./sheetPlatform";
 export { TextInput as SheetTextInput } from "react-native";
 
 /** react-native-web's Modal traps focus, returns it on close, and dismisses on Escape. */
-export const SheetDialog = ({ label, onDismiss, children }: SheetDialogProps) => (
-  <Modal transparent visible={useIsFocused()} aria-label={label} onRequestClose={onDismiss}>
-    {children}
-  </Modal>
-);
+export const SheetDialog = ({ label, onDismiss, children }: SheetDialogProps) => {
+  const isFocused = useIsFocused();
+  return (
+    <Modal transparent visible={isFocused} aria-label={label} onRequestClose={onDismiss}>
+      {children}
+    </Modal>
+  );
+};

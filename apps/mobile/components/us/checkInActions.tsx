@@ -21,11 +21,12 @@ const StartTodayButton = ({ goal }: { goal: Goal }) => {
   const { mutate, isPending, error } = useMutation({
     mutationFn: useApiWrite("updateGoal", ["goals"]),
   });
+  const today = useToday();
   const startToday = () => mutate({ params: { id: goal.id }, body: { start: "today" } });
   return (
     <SubmitButton
       variant="outline"
-      label={`Start today, with ${describeRemainingDays(useToday())}`}
+      label={`Start today, with ${describeRemainingDays(today)}`}
       isLoading={isPending}
       error={error}
       onPress={withMembership(startToday)}

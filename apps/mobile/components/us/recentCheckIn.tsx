@@ -23,11 +23,12 @@ export const useRecentCheckIn = () => {
 };
 
 export const RecentCheckIn = ({ checkIn }: { checkIn: CheckIn }) => {
+  const openCheckIn = useOpenCheckIn(checkIn);
   const photo = getRemoteImage(checkIn);
   return (
     <Pressable
       role="button"
-      onPress={useOpenCheckIn(checkIn)}
+      onPress={openCheckIn}
       className="min-h-11 flex-row items-center gap-2 rounded-control bg-muted px-3 py-1.5 active:opacity-60"
     >
       {photo && <Picture source={photo} label="Photo" className="-ml-1.5 size-8 rounded-md" />}

@@ -40,6 +40,7 @@ export const MessagesButton = () => {
 export const UnreadMessage = ({ message }: { message: Message }) => {
   const navigation = useNavigation();
   const sender = usePerson(message.fromId);
+  const now = useNow();
   const image = getRemoteImage(message);
   const { giftId } = message;
 
@@ -62,7 +63,7 @@ export const UnreadMessage = ({ message }: { message: Message }) => {
         <Text className="text-sm font-semibold">{sender.name}</Text> {MESSAGE_PHRASES[message.kind]}
         {message.text && `: ${message.text}`}
       </Text>
-      <Text variant="caption">{formatAge(message.sentAt, useNow())}</Text>
+      <Text variant="caption">{formatAge(message.sentAt, now)}</Text>
     </Pressable>
   );
 };

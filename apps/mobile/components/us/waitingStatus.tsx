@@ -18,10 +18,13 @@ const useWaitingReason = (goal: Goal) => {
 };
 
 /** Takes the place of the day cells while a goal has no current week. */
-export const WaitingStatus = ({ goal }: { goal: Goal }) => (
-  <View className="min-h-12 justify-center rounded-cell bg-muted p-2">
-    <Text variant="label" className="text-center">
-      {useWaitingReason(goal)}
-    </Text>
-  </View>
-);
+export const WaitingStatus = ({ goal }: { goal: Goal }) => {
+  const reason = useWaitingReason(goal);
+  return (
+    <View className="min-h-12 justify-center rounded-cell bg-muted p-2">
+      <Text variant="label" className="text-center">
+        {reason}
+      </Text>
+    </View>
+  );
+};
