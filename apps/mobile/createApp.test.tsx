@@ -4,6 +4,7 @@ import { API_URL } from "@bothways/test/fakeServer/context";
 import {
   getFocusedRouteName,
   launchSignedIn,
+  measureViews,
   pickDateTime,
   pressAndroidBack,
   restartApp,
@@ -16,6 +17,7 @@ import {
   typeText,
 } from "@bothways/test/phone/app";
 import { device, listFiles, server, toFilePath } from "@bothways/test/phone/device";
+import { ENCODED_DRAWING } from "@bothways/test/phone/nativeModules/skia";
 import {
   addCheckIn,
   addPhotoCheckIn,
@@ -26,6 +28,8 @@ import { createTestPush, PUSH_TOKEN } from "@bothways/test/phone/services";
 import { beforeEach, describe, expect, jest, test } from "@jest/globals";
 import { screen } from "@testing-library/react-native";
 import { Linking, Platform } from "react-native";
+import { GestureDetector } from "react-native-gesture-handler";
+import { fireGestureHandler } from "react-native-gesture-handler/jest-utils";
 
 let alex;
 let sam;
@@ -164,10 +168,35 @@ test("unwrapping an unlocked gift shows it and marks it opened", async () => {
   await meetWeeklyTarget(alex);
   jest.setSystemTime(new Date("2027-01-25T10:00"));
   await launchSignedIn(alex);
+  await measureViews();
   await tap("Unwrap");
 
   expect(screen.getByText("Dinner is on me")).toBeOnTheScreen();
   expect(server.database.gifts[1]).toMatchObject({ id: sam.givenGiftId, status: "opened" });
+});
+
+describe("a drawing", () => {
+  beforeEach(async () => {
+    await launchSignedIn(alex);
+    await tap("Send a drawing");
+    await measureViews();
+    const { gesture } = screen.UNSAFE_getByType(GestureDetector).props;
+    await runAction(() => fireGestureHandler(gesture, [{ x: 10, y: 10 }]));
+  });
+
+  test("is uploaded with the bytes that Skia encoded", async () => {
+    await tap("Send drawing");
+
+    const { mediaKey } = server.database.messages.find(({ kind }) => kind === "drawing");
+    expect(server.database.mediaByKey.get(mediaKey)).toEqual(Buffer.from(ENCODED_DRAWING));
+  });
+
+  test("that does not fit on the disk says so", async () => {
+    device.isDiskFull = true;
+    await tap("Send drawing");
+
+    expect(screen.getByRole("alert")).toHaveTextContent(/Free up some space/);
+  });
 });
 
 describe("an export", () => {

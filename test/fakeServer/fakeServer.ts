@@ -1,5 +1,6 @@
 import { parseInput } from "@bothways/core/contract/parseInput";
 // The API in memory, for the phone's component tests. Rules and views come from packages/core.
+// It serves the routes that those tests reach, and throws for any other.
 // Paging, rate limits, repeated ids and image processing exist only in the real server.
 import type { RouteDefinition } from "@bothways/core/contract/route";
 import {
@@ -91,10 +92,11 @@ export const createFakeServer = () => {
   const handleHttpRequest = async ({ method, url, token, ...parts }: HttpRequest) => {
     const { pathname, searchParams } = new URL(url);
     const { name, params } = matchRoute(method, pathname);
-    const { status = 200 }: RouteDefinition = routes[name];
+    const route: RouteDefinition = routes[name];
     const query = Object.fromEntries(searchParams);
     try {
-      return { status, body: await runRoute(token, name, { ...parts, params, query }) };
+      const body = await runRoute(token, name, { ...parts, params, query });
+      return { status: route.status ?? 200, body };
     } catch (error) {
       if (!(error instanceof ApiError)) throw error;
       const { code, message, fields } = error;

@@ -13,6 +13,8 @@ import { createTappedNotice, createTestPush, testMembership } from "./services";
 
 type AppOptions = Partial<Parameters<typeof createApp>[0]>;
 
+const CONTROL_ROLES = /^(button|link|radio|switch|tab)$/;
+
 // Long enough for a request, the refetch after it and the write of the cache.
 const SETTLE_STEP_MS = 100;
 const SETTLE_STEP_COUNT = 5;
@@ -64,18 +66,32 @@ export const restartApp = async (options?: AppOptions) => {
   await launchApp(options);
 };
 
+/** Reads the name from the innermost focused navigator. */
+export const getFocusedRouteName = (): string | undefined => {
+  const elements = screen.UNSAFE_root.findAll(
+    ({ props }) => props.route && props.navigation?.isFocused(),
+  );
+  const state = elements.at(-1)?.props.navigation.getState();
+  return state?.routes[state.index].name;
+};
+
 /** Taps the enabled control with the accessible name `name`. Of several, the last is the topmost. */
 export const tap = async (name: string | RegExp) => {
-  const controls = screen.getAllByRole(/^(button|link|radio|switch|tab)$/, {
-    name,
-    disabled: false,
-  });
-  await runAction(() => fireEvent.press(controls[controls.length - 1]));
+  const control = screen.queryAllByRole(CONTROL_ROLES, { name, disabled: false }).at(-1);
+  if (!control) throw new Error(`No enabled control is named ${name} on ${getFocusedRouteName()}`);
+  await runAction(() => fireEvent.press(control));
 };
 
 export const typeText = async (label: string, text: string) => {
   const input = screen.getByLabelText(label);
   await runAction(() => fireEvent.changeText(input, text));
+};
+
+export const saveCheckInWithPhoto = async (note?: string) => {
+  await tap("Check in");
+  if (note) await typeText("Note", note);
+  await tap("Camera");
+  await tap("Check in and tell Sam");
 };
 
 /** The picker is inline on iOS and a dialog on Android. */
@@ -84,6 +100,17 @@ export const pickDateTime = async (label: string, localTime: string) => {
   if (Platform.OS === "android") return tap(new RegExp(`^${label}, `));
   const nativeEvent = { timestamp: device.nextPickedDate.getTime() };
   await runAction(() => fireEvent(screen.getByLabelText(label), "change", { nativeEvent }));
+};
+
+/** Reports a size to every view that measures itself, as native layout does. */
+export const measureViews = () => {
+  const nativeEvent = { layout: { x: 0, y: 0, width: 320, height: 320 } };
+  const views = screen.UNSAFE_root.findAll(
+    ({ type, props }) => typeof type === "string" && props.onLayout,
+  );
+  return runAction(() => {
+    for (const view of views) fireEvent(view, "layout", { nativeEvent });
+  });
 };
 
 export const tapAlertButton = async (text: string) => {
@@ -113,12 +140,3 @@ export const setOnline = (isOnline: boolean) => {
 };
 
 export const pressAndroidBack = () => runAction(() => DeviceEventEmitter.emit("hardwareBackPress"));
-
-/** Reads the name from the innermost focused navigator. */
-export const getFocusedRouteName = (): string => {
-  const elements = screen.UNSAFE_root.findAll(
-    ({ props }) => props.route && props.navigation?.isFocused(),
-  );
-  const { routes, index } = elements.at(-1).props.navigation.getState();
-  return routes[index].name;
-};

@@ -14,7 +14,8 @@ const receiveEvent = () =>
   new Promise((resolve) => {
     NativeModules.RNSentry.captureEnvelope = async (base64, options) => {
       const envelope = Buffer.from(base64, "base64").toString();
-      const [_envelopeHeader, _itemHeader, payload] = envelope.split("\n");
+      // The envelope's header and the item's header come first.
+      const payload = envelope.split("\n")[2];
       resolve({ envelope, event: JSON.parse(payload), ...options });
     };
   });

@@ -7,6 +7,7 @@ import {
   openLink,
   restartApp,
   runAction,
+  saveCheckInWithPhoto,
   setOnline,
   tap,
   tapAlertButton,
@@ -31,13 +32,6 @@ let sam;
 beforeEach(async () => {
   ({ alex, sam } = await createActiveCouple());
 });
-
-const saveCheckInWithPhoto = async () => {
-  await tap("Check in");
-  await typeText("Note", PRIVATE_NOTE);
-  await tap("Camera");
-  await tap("Check in and tell Sam");
-};
 
 const signOut = async () => {
   await tap(/^Settings/);
@@ -85,7 +79,7 @@ describe("a session", () => {
   test("and its queue survive a launch with a locked keychain", async () => {
     await launchSignedIn(alex);
     await setOnline(false);
-    await saveCheckInWithPhoto();
+    await saveCheckInWithPhoto(PRIVATE_NOTE);
     device.isKeychainLocked = true;
     await restartApp();
 
@@ -207,7 +201,7 @@ describe("with an unsent photo", () => {
   beforeEach(async () => {
     await launchSignedIn(alex);
     await setOnline(false);
-    await saveCheckInWithPhoto();
+    await saveCheckInWithPhoto(PRIVATE_NOTE);
   });
 
   test("signing out warns first", async () => {
@@ -242,7 +236,7 @@ describe("files, cached images and the partner's notes are removed from the phon
   beforeEach(async () => {
     await addPhotoCheckIn(sam, partnerNote);
     await launchSignedIn(alex);
-    await saveCheckInWithPhoto();
+    await saveCheckInWithPhoto(PRIVATE_NOTE);
     expect(findPrivateData()).toEqual({
       hasFiles: true,
       hasCachedImages: true,

@@ -7,6 +7,7 @@ import {
   launchSignedIn,
   pickDateTime,
   restartApp,
+  saveCheckInWithPhoto,
   setAppState,
   setOnline,
   tap,
@@ -26,12 +27,6 @@ import { Linking } from "react-native";
 
 const SAVE_LABEL = "Check in and tell Sam";
 const FULL_DISK_MESSAGE = /Free up some space/;
-
-const saveCheckInWithPhoto = async () => {
-  await tap("Check in");
-  await tap("Camera");
-  await tap(SAVE_LABEL);
-};
 
 const readCompressedPhoto = () =>
   readFileSync(listFiles().find((path) => path.includes("ImageManipulator")));
