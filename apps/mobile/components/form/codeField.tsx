@@ -28,10 +28,11 @@ export const CodeField = ({
   onFilled,
   ...errors
 }: CodeFieldProps) => {
+  const error = errors.error ?? errors.submitError;
   const textColor = useColor("foreground");
   const borderColor = useColor("border");
   const focusColor = useColor(error ? "destructive" : "primary");
-  const error = errors.error ?? errors.submitError;
+
   const inputRef = useRef<OtpInputRef>(null);
   // OtpInput keeps its own text and drops any paste that has a space or a dash, so it is given clean text.
   useEffect(() => inputRef.current?.setValue(value), [value]);
