@@ -120,7 +120,7 @@ test("a cold start with no network shows Us, History, Recaps and Messages", asyn
   await server.setTime("2027-01-19T12:00:00Z");
   await createCheckIn(alex, goal, { note: "Two chapters" });
   const page = await openPhone({ user: alex });
-  for (const routeName of ["listCheckIns", "listRecaps", "listMessages"])
+  for (const routeName of ["listCheckIns", "listRecapSummaries", "listMessages"])
     await expect.poll(() => readStorage(page)).toContain(routeName);
 
   await blockApi(page);
@@ -135,6 +135,23 @@ test("a cold start with no network shows Us, History, Recaps and Messages", asyn
   await openTab(page, "Us");
   await tapButton(page, "Messages");
   await expect(getText(page, "Your turn")).toBeVisible();
+});
+
+test("the offline line clears by itself after one refetch has failed", async ({
+  server,
+  openPhone,
+}) => {
+  const { alex, sam } = await createCoupleWithGoal(server);
+  const page = await openPhone({ user: alex });
+  await expectWeekCount(page, 0);
+
+  await page.route("**/home", (route) => route.abort());
+  await sendMessage(sam, alex, { text: "Your turn" });
+  await expect(getText(page, "Offline")).toBeVisible();
+  await page.unrouteAll();
+
+  await expect(getText(page, "Your turn")).toBeVisible();
+  await expect(getText(page, "Offline")).toBeHidden();
 });
 
 test("an action that needs the network says so and keeps what was typed", async ({

@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 
 import { CAPTURE_TIME, createLocalImage } from "@bothways/test/offline/items";
-import { createReplyGate } from "@bothways/test/offline/network";
+import { dropReply } from "@bothways/test/offline/network";
 import {
   drainQueue,
   recordWeekCounts,
@@ -54,6 +54,17 @@ describe("signing out", () => {
     expect(phone.app.session.getState()).toBeNull();
     expect(dumpDisk(phone)).not.toContain(phone.alex.id);
   });
+});
+
+test("deleting the account clears the phone even if the reply is lost", async () => {
+  const phone = await setUpPhone(server);
+  await phone.app.checkInDraft.update({ note: "Half written" });
+  phone.network.injectFaults("DELETE /me", dropReply);
+  await expect(phone.app.deleteAccount()).rejects.toThrow("This needs a connection");
+
+  await phone.app.cache.refresh([]);
+
+  await waitUntil(() => expect(dumpDisk(phone)).not.toContain(phone.alex.id));
 });
 
 test("after a session expires, the next user gets neither its queue nor its cache", async () => {

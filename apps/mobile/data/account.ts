@@ -87,6 +87,17 @@ export const loadAccount = async (services: Services, { userId, token }: Credent
       .finally(() => session.signOut(token));
   };
 
+  const deleteAccount = async () => {
+    // If the reply is lost, the 401 that follows is the only sign that the account is gone.
+    const unsubscribe = session.subscribe(() => {
+      unsubscribe();
+      signOut().catch(ignoreError);
+    });
+    await api.request("deleteMe", {});
+    unsubscribe();
+    await signOut();
+  };
+
   return {
     userId,
     api,
@@ -98,6 +109,7 @@ export const loadAccount = async (services: Services, { userId, token }: Credent
     checkInDraft,
     onboarding,
     signOut,
+    deleteAccount,
     fetchHome: (signal?: AbortSignal) =>
       fetchHome({ ...platform, api, cache, clock, queue }, signal),
   };

@@ -16,7 +16,7 @@ export const getRootScreen = (home: Home, { invitedCoupleId, firstGoal }: Onboar
   if (!couple) return "CoupleSetup";
 
   const hasGoal = goals.some((goal) => goal.ownerId === me.id);
-  if (!partner && !hasGoal && invitedCoupleId !== couple.id) return "Invite";
+  if (!partner && !hasGoal && !hasHistory && invitedCoupleId !== couple.id) return "Invite";
   if (couple.membershipExpiresAt === null && goals.length === 0) return "Paywall";
 
   const hasWrappedGift = gifts.some((gift) => gift.giverId === me.id);

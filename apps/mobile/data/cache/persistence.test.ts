@@ -3,7 +3,7 @@ import { randomUUID } from "node:crypto";
 import { drainQueue, setUpPhone, waitUntil } from "@bothways/test/offline/setUpPhone";
 import { createCheckIn } from "@bothways/test/server/scenarios";
 import { setUpTestServer } from "@bothways/test/server/setUpTestServer";
-import { expect, test } from "vitest";
+import { expect, onTestFinished, test, vi } from "vitest";
 
 import { CACHE_STORAGE_KEY } from "./persistence";
 import { getQueryKey } from "./queryKeys";
@@ -41,6 +41,9 @@ test("data whose refetch has failed is still there at the next offline start", a
 
 test("an unreadable cache is discarded, and the queue is still sent", async () => {
   const phone = await setUpPhone(server);
+  // The persister logs what it discards.
+  for (const level of ["error", "warn"]) vi.spyOn(console, level).mockImplementation(() => {});
+  onTestFinished(() => void vi.restoreAllMocks());
   const { id } = await phone.enqueueCheckIn();
   phone.disk.values.set(CACHE_STORAGE_KEY, '{"truncated');
 

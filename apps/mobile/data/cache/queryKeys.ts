@@ -11,7 +11,7 @@ export const HOME_QUERY_KEY = getQueryKey("getHome", { query: {} });
 export const ROUTES_BY_TOPIC: Record<ChangeTopic, RouteName[]> = {
   couple: [],
   liveSessions: [],
-  goals: ["listGoals", "getGoal", "listRecaps", "getRecap", "getStory", "listCheckIns"],
+  goals: ["listGoals", "getGoal", "listRecapSummaries", "getRecap", "getStory", "listCheckIns"],
   gifts: ["getGift", "listPastGifts"],
   checkIns: ["listCheckIns", "getCheckIn", "getRecap", "getStoryMonth"],
   messages: ["listMessages", "listCheckIns", "getCheckIn", "getRecap"],

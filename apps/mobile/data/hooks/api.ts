@@ -76,7 +76,7 @@ export const usePrefetchLists = () => {
     notifyOnChangeProps: [],
   });
   useInfiniteQuery({
-    ...getListOptions(api, "listRecaps", { query: {} }),
+    ...getListOptions(api, "listRecapSummaries", { query: {} }),
     notifyOnChangeProps: [],
   });
 };

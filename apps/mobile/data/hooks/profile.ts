@@ -30,10 +30,4 @@ export const useSettings = () => {
   };
 };
 
-export const useDeleteAccount = () => {
-  const { api, signOut } = useAccount();
-  return async () => {
-    await api.request("deleteMe", {});
-    await signOut();
-  };
-};
+export const useDeleteAccount = () => useAccount().deleteAccount;

@@ -10,7 +10,6 @@ import {
   recordWeekCounts,
   setUpPhone,
   subscribeToApp,
-  waitUntil,
 } from "@bothways/test/offline/setUpPhone";
 import { createCheckIn } from "@bothways/test/server/scenarios";
 import { setUpTestServer } from "@bothways/test/server/setUpTestServer";
