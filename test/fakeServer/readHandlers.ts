@@ -96,7 +96,7 @@ export const readHandlers: Handlers = {
     toSinglePage(
       listMessageViews(context).filter(({ giftId }) => !query.giftId || giftId === query.giftId),
     ),
-  listRecaps: (context) => toSinglePage(listRecapSummaries(context)),
+  listRecapSummaries: (context) => toSinglePage(listRecapSummaries(context)),
   getRecap: (context, { params: { weekStart } }) => {
     const summary = listRecapSummaries(context).find((recap) => recap.weekStart === weekStart);
     if (!summary) throw new ApiError("notFound");

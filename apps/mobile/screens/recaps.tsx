@@ -13,7 +13,7 @@ import { useApiList } from "@/data/hooks/api";
 
 const RecapList = () => {
   const navigation = useNavigation();
-  const { items, error, refetch, loadMore } = useApiList("listRecaps", { query: {} });
+  const { items, error, refetch, loadMore } = useApiList("listRecapSummaries", { query: {} });
 
   if (!items) return <QueryFallback error={error} refetch={refetch} className="px-4" />;
   if (items.length === 0) {

@@ -69,6 +69,7 @@ const EXPECTED_STATUSES = {
   listMessages: [401, 200, 200, 200, 200, 200, 200],
   listPastGifts: [401, 200, 200, 200, 200, 200, 200],
   listRecaps: [401, 200, 200, 200, 200, 200, 200],
+  listRecapSummaries: [401, 200, 200, 200, 200, 200, 200],
   getStory: [401, 200, 200, 200, 200, 200, 200],
   getStoryMonth: [401, 200, 200, 200, 200, 200, 200],
   streamEvents: [401, 200, 200, 200, 200, 200, 200],

@@ -49,6 +49,7 @@ const recordReceiverView = async (type) => {
     listGoals: {},
     listMessages: { query: { giftId: id } },
     listRecaps: {},
+    listRecapSummaries: {},
     getRecap: { params: { weekStart: "2027-01-11" } },
     getStory: {},
     getExportSummary: {},

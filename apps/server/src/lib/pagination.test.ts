@@ -118,6 +118,7 @@ describe("after 51 one-week goals in a row", () => {
     ["listGoals", "id", goalIds],
     ["listPastGifts", "id", giftIds],
     ["listRecaps", "weekStart", weekStarts],
+    ["listRecapSummaries", "weekStart", weekStarts],
   ])("%s is paged newest first", async (route, key, expectedKeys) => {
     const pages = await readPages(viewer, route);
 

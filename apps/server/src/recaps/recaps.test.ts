@@ -148,3 +148,18 @@ test("a date that is not a Monday has no recap", async () => {
 
   await expectApiError(getRecap(alex, "2027-01-12"), 404, "notFound");
 });
+
+test("each listed recap holds the check-ins and messages of its own week", async () => {
+  const { alex, sam, goal } = await createCoupleWithGoal(server);
+  const expectedRecaps = [];
+  for (const time of ["2027-01-17T23:59:00Z", "2027-01-18T00:00:00Z"]) {
+    await server.setTime(time);
+    expectedRecaps.unshift({
+      partners: [{ checkIns: [await createCheckIn(alex, goal)] }, { checkIns: [] }],
+      messages: [await sendMessage(alex, sam)],
+    });
+  }
+  await server.setTime("2027-01-25T00:00:00Z");
+
+  expect((await alex.callRoute("listRecaps")).items).toMatchObject(expectedRecaps);
+});

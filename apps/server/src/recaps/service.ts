@@ -1,5 +1,5 @@
 import { addCalendarDays, addCalendarWeeks, type LocalDate } from "@bothways/core/calendar/dates";
-import type { Recap } from "@bothways/core/contract/recaps";
+import type { Recap, RecapSummary } from "@bothways/core/contract/recaps";
 import { ApiError } from "@bothways/core/errors";
 import { MAX_GOAL_LENGTH_WEEKS, PAGE_SIZE } from "@bothways/core/limits";
 import { listVisibleScopes } from "@bothways/core/rules/visibility";
@@ -53,7 +53,7 @@ const findPageLowerBound = async ({ database, now, viewer }: UserContext, lastDa
   return week?.weekStart ?? MIN_DATE;
 };
 
-export const listRecaps = async (context: UserContext, cursor: LocalDate | undefined) => {
+export const listRecapSummaries = async (context: UserContext, cursor: LocalDate | undefined) => {
   const lastDate = cursor === undefined ? MAX_DATE : addCalendarDays(cursor, -1);
   const firstDate = await findPageLowerBound(context, lastDate);
   const summaries = await findRecapSummaries(context, { firstDate, lastDate });
@@ -61,22 +61,54 @@ export const listRecaps = async (context: UserContext, cursor: LocalDate | undef
   return { items: summaries.slice(0, PAGE_SIZE), nextCursor: lastSummary?.weekStart ?? null };
 };
 
-export const getRecap = async (context: UserContext, weekStart: LocalDate): Promise<Recap> => {
-  const { instant, localDate } = createLocalDateRange(weekStart, addCalendarDays(weekStart, 6));
-  const [[summary], checkIns, messages] = await Promise.all([
-    findRecapSummaries(context, { firstDate: weekStart, lastDate: weekStart }),
+const getSunday = (weekStart: LocalDate) => addCalendarDays(weekStart, 6);
+
+const filterByWeek = <Item extends { localDate: LocalDate }>(
+  items: Item[],
+  weekStart: LocalDate,
+) => {
+  const sunday = getSunday(weekStart);
+  return items.filter(({ localDate }) => weekStart <= localDate && localDate <= sunday);
+};
+
+/** Adds the check-ins and messages to `summaries`, which are newest first, in a fixed number of queries. */
+const loadRecaps = async (context: UserContext, summaries: RecapSummary[]): Promise<Recap[]> => {
+  const newest = summaries.at(0);
+  const oldest = summaries.at(-1);
+  if (!newest || !oldest) return [];
+
+  const { instant, localDate } = createLocalDateRange(
+    oldest.weekStart,
+    getSunday(newest.weekStart),
+  );
+  const [checkInRecords, messageRecords] = await Promise.all([
     findVisibleRecords(context, CHECK_INS, { where: { at: instant, localDate } }),
     findVisibleRecords(context, MESSAGES, { where: { sentAt: instant, localDate } }),
   ]);
-  if (!summary) throw new ApiError("notFound");
+  const checkIns = await loadCheckInViews(context, checkInRecords.toReversed());
+  const messages = messageRecords.toReversed().map((message) => toMessageView(message, context));
 
-  const checkInViews = await loadCheckInViews(context, checkIns.toReversed());
-  return {
+  return summaries.map(({ weekStart, partners }) => ({
     weekStart,
-    partners: summary.partners.map((partner) => ({
+    partners: partners.map((partner) => ({
       ...partner,
-      checkIns: checkInViews.filter((checkIn) => checkIn.userId === partner.userId),
+      checkIns: filterByWeek(checkIns, weekStart).filter(({ userId }) => userId === partner.userId),
     })),
-    messages: messages.toReversed().map((message) => toMessageView(message, context)),
-  };
+    messages: filterByWeek(messages, weekStart),
+  }));
+};
+
+export const listRecaps = async (context: UserContext, cursor: LocalDate | undefined) => {
+  const { items: summaries, nextCursor } = await listRecapSummaries(context, cursor);
+  return { items: await loadRecaps(context, summaries), nextCursor };
+};
+
+export const getRecap = async (context: UserContext, weekStart: LocalDate) => {
+  const summaries = await findRecapSummaries(context, {
+    firstDate: weekStart,
+    lastDate: weekStart,
+  });
+  const [recap] = await loadRecaps(context, summaries);
+  if (!recap) throw new ApiError("notFound");
+  return recap;
 };

@@ -34,13 +34,23 @@ const recapSummarySchema = z.object({
 });
 export type RecapSummary = z.infer<typeof recapSummarySchema>;
 
+const recapPageQuerySchema = z.object({ cursor: dateSchema.optional() });
+
 export const recapRoutes = {
   listRecaps: {
-    summary: "List weekly recaps, without their check-ins and messages",
+    summary: "List weekly recaps",
     method: "get",
     path: "/recaps",
     access: "signedIn",
-    query: z.object({ cursor: dateSchema.optional() }),
+    query: recapPageQuerySchema,
+    response: createPageSchema(recapSchema),
+  },
+  listRecapSummaries: {
+    summary: "List weekly recaps, without their check-ins and messages",
+    method: "get",
+    path: "/recap-summaries",
+    access: "signedIn",
+    query: recapPageQuerySchema,
     response: createPageSchema(recapSummarySchema),
   },
   getRecap: {
