@@ -59,6 +59,27 @@ describe("counting", () => {
 });
 
 describe("times", () => {
+  test("null times and a null zone take their defaults", async () => {
+    const { alex, goal } = await createCoupleWithGoal(server);
+
+    const checkIn = await createCheckIn(alex, goal, { at: null, capturedAt: null, timezone: null });
+
+    expect(checkIn).toMatchObject({
+      at: DEFAULT_TEST_TIME,
+      capturedAt: DEFAULT_TEST_TIME,
+      utcOffsetMinutes: 0,
+    });
+  });
+
+  test("a new check-in is shared after the server's clock is set back to before the pairing", async () => {
+    const { alex, sam, goal } = await createCoupleWithGoal(server);
+    await server.setTime("2027-01-11T12:00:00Z");
+
+    const checkIn = await createCheckIn(alex, goal);
+
+    expect(await getCheckIn(sam, checkIn)).toEqual(checkIn);
+  });
+
   test("a queued check-in keeps its times, backdated by up to 24 hours from its capture", async () => {
     const { alex, goal } = await createCoupleWithGoal(server);
     const times = { at: "2027-01-17T09:00:00.000Z", capturedAt: "2027-01-18T09:00:00.000Z" };

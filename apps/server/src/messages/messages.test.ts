@@ -50,6 +50,14 @@ describe("messages", () => {
     expect((await fetch(message.mediaUrl)).status).toBe(200);
   });
 
+  test("a null time and a null zone take their defaults", async () => {
+    const { alex, sam } = await createPairedCouple(server);
+
+    const message = await sendMessage(alex, sam, { sentAt: null, timezone: null });
+
+    expect(message).toMatchObject({ sentAt: DEFAULT_TEST_TIME, localDate: "2027-01-13" });
+  });
+
   test("a queued message keeps its original time", async () => {
     const { alex, sam } = await createPairedCouple(server);
     await server.setTime("2027-01-20T12:00:00Z");

@@ -81,7 +81,7 @@ export const authRoutes = {
       identityToken: createOpaqueStringSchema(8000),
       nonce: createOpaqueStringSchema(200),
       authorizationCode: createOpaqueStringSchema(2000),
-      displayName: z.string().max(1000).optional(),
+      displayName: z.string().max(1000).nullish(),
     }),
     response: signInResultSchema,
   },

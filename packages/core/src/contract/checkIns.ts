@@ -48,9 +48,9 @@ export const checkInRoutes = {
     body: z.object({
       id: idSchema,
       goalId: idSchema,
-      at: instantInputSchema.optional(),
-      capturedAt: instantInputSchema.optional(),
-      timezone: timezoneSchema.optional(),
+      at: instantInputSchema.nullish(),
+      capturedAt: instantInputSchema.nullish(),
+      timezone: timezoneSchema.nullish(),
       note: checkInNoteSchema,
     }),
     response: z.union([checkInSchema, z.object({ id: idSchema, deleted: z.literal(true) })]),

@@ -49,6 +49,12 @@ test("a goal lasts four weeks from next Monday by default", () => {
   expect(parseBody("createGoal", {})).toMatchObject({ lengthWeeks: 4, start: "nextMonday" });
 });
 
+test("a goal's length and start take their defaults when they are null", () => {
+  const body = parseBody("createGoal", { lengthWeeks: null, start: null });
+
+  expect(body).toEqual(parseBody("createGoal", {}));
+});
+
 test.each(["📚", "🏃🏽‍♀️", "🇳🇿", "1️⃣", "👩🏽‍❤️‍💋‍👨🏿"])("%s is accepted as a goal's emoji", (emoji) => {
   expect(parseBody("createGoal", { emoji }).emoji).toBe(emoji);
 });
@@ -73,6 +79,10 @@ test("an instant may carry any UTC offset", () => {
   );
 });
 
+test("an instant may omit its seconds", () => {
+  expect(instantInputSchema.parse("2027-01-18T04:00Z")).toEqual(new Date("2027-01-18T04:00:00Z"));
+});
+
 test.each([
   ["createGoal", { title: " \u200B " }, "title"],
   ["createGoal", { emoji: "A" }, "emoji"],
@@ -85,6 +95,8 @@ test.each([
   ["createGoal", { start: "2027-01-19" }, "start"],
   ["createGoal", { start: "2027-02-29" }, "start"],
   ["createCheckIn", { at: "2027-01-13T12:00:00" }, "at"],
+  ["createCheckIn", { at: "2027-01-13T12:00" }, "at"],
+  ["createCheckIn", { at: "3000-01-13T12:00Z" }, "at"],
   ["sendMessage", { sentAt: "1970-01-01T00:00:00Z" }, "sentAt"],
   ["sendMessage", { sentAt: "0001-01-01T00:00:00Z" }, "sentAt"],
   ["sendMessage", { kind: "drawing" }, "mediaKey"],

@@ -48,21 +48,31 @@ export const dateSchema = z.iso
   .date({ error: "Use a date like 2027-01-11.", abort: true })
   .refine((date) => SUPPORTED_YEAR.test(date), UNSUPPORTED_YEAR_MESSAGE);
 
-export const instantSchema = z.iso
-  .datetime({ offset: true, error: "Use a time like 2027-01-11T18:30:00Z.", abort: true })
-  .refine((instant) => SUPPORTED_YEAR.test(instant), UNSUPPORTED_YEAR_MESSAGE);
+const INVALID_INSTANT_MESSAGE = "Use a time like 2027-01-11T18:30:00Z.";
+
+const createInstantSchema = (precision?: number) =>
+  z.iso
+    .datetime({ offset: true, precision, error: INVALID_INSTANT_MESSAGE, abort: true })
+    .refine((instant) => SUPPORTED_YEAR.test(instant), UNSUPPORTED_YEAR_MESSAGE);
+
+export const instantSchema = createInstantSchema();
 
 // Well inside the supported years, so that the instant's date is supported in every time zone.
 const EARLIEST_INPUT_YEAR = 2000;
 
-export const instantInputSchema = instantSchema
+/** Parses to a Date. As ISO 8601 allows, a client may omit the seconds. */
+export const instantInputSchema = z
+  .union([instantSchema, createInstantSchema(z.TimePrecision.Minute)], INVALID_INSTANT_MESSAGE)
   .transform((instant) => new Date(instant))
   .refine(
     (instant) => instant.getUTCFullYear() >= EARLIEST_INPUT_YEAR,
     "That time is too long ago. Your phone's clock may be wrong.",
   );
 
-export const timeOfDaySchema = z.iso.time({ precision: -1, error: "Use a time like 18:30." });
+export const timeOfDaySchema = z.iso.time({
+  precision: z.TimePrecision.Minute,
+  error: "Use a time like 18:30.",
+});
 
 export const pageQuerySchema = z.object({ cursor: createOpaqueStringSchema(200).optional() });
 

@@ -104,8 +104,10 @@ export const goalFieldsSchema = z.object({
 
 const newGoalSchema = goalFieldsSchema.extend({
   id: idSchema,
-  lengthWeeks: goalFieldsSchema.shape.lengthWeeks.default(DEFAULT_GOAL_LENGTH_WEEKS),
-  start: goalStartSchema.default("nextMonday"),
+  lengthWeeks: goalFieldsSchema.shape.lengthWeeks
+    .nullish()
+    .transform((lengthWeeks) => lengthWeeks ?? DEFAULT_GOAL_LENGTH_WEEKS),
+  start: goalStartSchema.nullish().transform((start) => start ?? "nextMonday"),
 });
 
 export const goalRoutes = {

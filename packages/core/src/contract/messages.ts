@@ -61,8 +61,8 @@ const newMessageSchema = z
     mediaKey: idSchema.nullish(),
     giftId: idSchema.nullish(),
     checkInId: idSchema.nullish(),
-    sentAt: instantInputSchema.optional(),
-    timezone: timezoneSchema.optional(),
+    sentAt: instantInputSchema.nullish(),
+    timezone: timezoneSchema.nullish(),
   })
   .superRefine(({ kind, text, mediaKey, giftId, checkInId }, context) => {
     const rejectField = (field: string, message: string) =>

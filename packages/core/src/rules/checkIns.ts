@@ -1,3 +1,5 @@
+import { min } from "date-fns/min";
+
 import { getDateAtOffset } from "../calendar/dates";
 import { getUtcOffsetMinutes } from "../calendar/zones";
 import type { RouteBody } from "../contract/routes";
@@ -26,7 +28,9 @@ export const addCheckIn = (
   }
 
   const { id: coupleId, pairedAt } = update.couple;
-  const isShared = goal.coupleId === coupleId && pairedAt !== null && capturedAt >= pairedAt;
+  // `pairedAt` is later than `now` if the server's clock has been set back since the pairing.
+  const isShared =
+    goal.coupleId === coupleId && pairedAt !== null && capturedAt >= min([pairedAt, update.now]);
   const checkIn: CheckInRecord = {
     id: input.id,
     coupleId: isShared ? coupleId : null,

@@ -18,7 +18,10 @@ export const getEarliestCheckInTime = (capturedAt: Date) =>
   subHours(capturedAt, MAX_BACKDATE_HOURS);
 
 /** Backdating is measured from `capturedAt`, so a check-in may stay queued for any length of time. */
-export const resolveCheckInTimes = (times: { at?: Date; capturedAt?: Date }, now: Date) => {
+export const resolveCheckInTimes = (
+  times: { at?: Date | null; capturedAt?: Date | null },
+  now: Date,
+) => {
   const capturedAt = clampClientTime("capturedAt", times.capturedAt ?? now, now);
   const at = clampClientTime("at", times.at ?? capturedAt, capturedAt);
   if (at < getEarliestCheckInTime(capturedAt)) throw createTimeError("timeTooOld", "at");
