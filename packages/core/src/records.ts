@@ -5,7 +5,7 @@ import type { Gift, GiftType } from "./contract/gifts";
 import type { Goal, Week } from "./contract/goals";
 import type { LiveSession } from "./contract/liveSessions";
 import type { MessageKind } from "./contract/messages";
-import type { MutableNoticeKind } from "./contract/notices";
+import type { SwitchableNoticeKind } from "./contract/notices";
 import type { Hue, QuietHours, Reminder } from "./contract/users";
 
 export type UserRecord = {
@@ -18,7 +18,7 @@ export type UserRecord = {
   timezone: string;
   pushToken: string | null;
   notificationsEnabled: boolean;
-  mutedNoticeKinds: MutableNoticeKind[];
+  mutedNoticeKinds: SwitchableNoticeKind[];
   discreetNotices: boolean;
   quietHours: QuietHours | null;
   reminder: Reminder | null;

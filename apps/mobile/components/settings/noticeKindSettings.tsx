@@ -1,8 +1,11 @@
-import { type MutableNoticeKind, mutableNoticeKindSchema } from "@bothways/core/contract/notices";
+import {
+  type SwitchableNoticeKind,
+  switchableNoticeKindSchema,
+} from "@bothways/core/contract/notices";
 
 import { RowGroup, SwitchRow } from "../ui/rows";
 
-const KIND_LABELS: Record<MutableNoticeKind, string> = {
+const KIND_LABELS: Record<SwitchableNoticeKind, string> = {
   checkIn: "Check-ins",
   liveSession: "Doing it now",
   nudge: "Nudges",
@@ -18,13 +21,13 @@ const KIND_LABELS: Record<MutableNoticeKind, string> = {
 };
 
 type NoticeKindSettingsProps = {
-  mutedKinds: MutableNoticeKind[];
-  onChange: (mutedKinds: MutableNoticeKind[]) => void;
+  mutedKinds: SwitchableNoticeKind[];
+  onChange: (mutedKinds: SwitchableNoticeKind[]) => void;
 };
 
 export const NoticeKindSettings = ({ mutedKinds, onChange }: NoticeKindSettingsProps) => (
   <RowGroup>
-    {mutableNoticeKindSchema.options.map((kind) => (
+    {switchableNoticeKindSchema.options.map((kind) => (
       <SwitchRow
         key={kind}
         label={KIND_LABELS[kind]}

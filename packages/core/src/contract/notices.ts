@@ -4,7 +4,7 @@ import { dateSchema, idSchema } from "./fields";
 import { messageKindSchema } from "./messages";
 
 /** The notice kinds that a user can switch off one by one. */
-export const mutableNoticeKindSchema = z.enum([
+export const switchableNoticeKindSchema = z.enum([
   "checkIn",
   "liveSession",
   ...messageKindSchema.options,
@@ -13,7 +13,7 @@ export const mutableNoticeKindSchema = z.enum([
   "giftUnlocked",
   "recapReady",
 ]);
-export type MutableNoticeKind = z.infer<typeof mutableNoticeKindSchema>;
+export type SwitchableNoticeKind = z.infer<typeof switchableNoticeKindSchema>;
 
 /** The screen that opens when the notice is tapped. */
 const noticeTargetSchema = z.discriminatedUnion("screen", [
@@ -27,7 +27,7 @@ export type NoticeTarget = z.infer<typeof noticeTargetSchema>;
 /** The payload that travels from the server's `PushSender` to the phone's `Push`. */
 export const noticeSchema = z.object({
   // A `digest` combines the notices that were held during quiet hours.
-  kind: z.enum([...mutableNoticeKindSchema.options, "reminder", "digest"]),
+  kind: z.enum([...switchableNoticeKindSchema.options, "reminder", "digest"]),
   title: z.string(),
   body: z.string(),
   target: noticeTargetSchema,

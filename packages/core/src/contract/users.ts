@@ -8,7 +8,7 @@ import {
   instantSchema,
   timeOfDaySchema,
 } from "./fields";
-import { mutableNoticeKindSchema } from "./notices";
+import { switchableNoticeKindSchema } from "./notices";
 import type { RouteTable } from "./route";
 import { timezoneSchema } from "./timezone";
 
@@ -47,7 +47,7 @@ export const userSchema = profileSchema.extend({
   email: z.string().nullable(),
   pushToken: z.string().nullable(),
   notificationsEnabled: z.boolean(),
-  mutedNoticeKinds: z.array(mutableNoticeKindSchema),
+  mutedNoticeKinds: z.array(switchableNoticeKindSchema),
   discreetNotices: z.boolean(),
   reminder: reminderSchema.nullable(),
   quietHours: quietHoursSchema.nullable(),
@@ -74,8 +74,8 @@ export const userRoutes = {
         pushToken: createOpaqueStringSchema(2000).nullable(),
         notificationsEnabled: z.boolean("This must be true or false."),
         mutedNoticeKinds: z
-          .array(mutableNoticeKindSchema)
-          .max(mutableNoticeKindSchema.options.length),
+          .array(switchableNoticeKindSchema)
+          .max(switchableNoticeKindSchema.options.length),
         discreetNotices: z.boolean("This must be true or false."),
         reminder: reminderSchema.nullable(),
         quietHours: quietHoursSchema.nullable(),
