@@ -1,7 +1,7 @@
 import type { CheckIn } from "@bothways/core/contract/checkIns";
 import type { RouteRequest } from "@bothways/core/contract/routes";
 import { useIsFocused } from "@react-navigation/native";
-import { useSyncExternalStore } from "react";
+import { useDeferredValue, useSyncExternalStore } from "react";
 
 import { hasErrorCode } from "@/lib/errors";
 import { useStore } from "@/lib/stores/useStore";
@@ -18,7 +18,9 @@ export const useCheckIns = (authorId: string | undefined) => {
   const queuedItems = useStore(queue, { isSubscribed: useIsFocused() });
   const { items, ...list } = useApiList("listCheckIns", { query: { userId: authorId } });
   const includesOwn = authorId === undefined || authorId === userId;
-  return { ...list, items: overlayCheckIns(items, includesOwn ? queuedItems : [], userId) };
+  const entries = overlayCheckIns(items, includesOwn ? queuedItems : [], userId);
+  // A hidden History renders whenever a sheet opens or closes, and its rows must not delay that frame.
+  return { ...list, items: useDeferredValue(entries) };
 };
 
 export const useCheckIn = (id: string) => {
