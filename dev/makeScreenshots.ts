@@ -1,12 +1,10 @@
 // Draws the README's picture from the exported web app and the demo couple.
-import { mkdtemp, rm } from "node:fs/promises";
-import { tmpdir } from "node:os";
 import { join } from "node:path";
 
 import { CHROMIUM_ARGUMENTS, findChromium } from "@bothways/test/browser/support/chromium";
 import { fillField, openPhonePage, openTab, tapButton } from "@bothways/test/browser/support/phone";
-import { createTemporaryDatabase } from "@bothways/test/server/database";
 import { signInUser } from "@bothways/test/server/scenarios";
+import { createTemporaryStorage } from "@bothways/test/server/temporaryStorage";
 import { chromium, type Page } from "@playwright/test";
 import sharp from "sharp";
 
@@ -51,14 +49,13 @@ const captureScreens = async (page: Page) => {
 };
 
 await runCommand(async (addCleanup) => {
-  const database = await createTemporaryDatabase();
-  const mediaDirectory = await mkdtemp(join(tmpdir(), "bothways-media-"));
-  addCleanup(() => Promise.all([database.drop(), rm(mediaDirectory, { recursive: true })]));
+  const { databaseUrl, mediaDirectory, deleteStorage } = await createTemporaryStorage();
+  addCleanup(deleteStorage);
 
   const listener = await openListener({ port: 0 });
   const webDirectory = process.env.WEB_DIR ?? join(DEV_DIRECTORY, "dist");
   const backend = await startBackend({
-    databaseUrl: database.url,
+    databaseUrl,
     mediaDirectory,
     publicUrl: listener.url,
     webDirectory,

@@ -1,8 +1,4 @@
-import { mkdtemp, rm } from "node:fs/promises";
-import { tmpdir } from "node:os";
-import { join } from "node:path";
-
-import { createTemporaryDatabase } from "@bothways/test/server/database";
+import { createTemporaryStorage } from "@bothways/test/server/temporaryStorage";
 import express from "express";
 
 import { CONTROLS_PATH } from "./controlSchemas";
@@ -16,10 +12,11 @@ export const PHONE_ORIGINS = ["http://first.test", "http://second.test"];
 
 /** Starts the development backend and all its controls, on a database and media directory of its own. */
 export const startTestBackend = async () => {
-  const database = await createTemporaryDatabase(process.env.TEST_TEMPLATE_DATABASE);
-  const mediaDirectory = await mkdtemp(join(tmpdir(), "bothways-media-"));
+  const { databaseUrl, mediaDirectory, deleteStorage } = await createTemporaryStorage(
+    process.env.TEST_TEMPLATE_DATABASE,
+  );
   const { url, setHandler, close: closeListener } = await openListener({ port: 0 });
-  const backend = await startBackend({ databaseUrl: database.url, mediaDirectory, publicUrl: url });
+  const backend = await startBackend({ databaseUrl, mediaDirectory, publicUrl: url });
   const phones = createPhoneTracker(PHONE_ORIGINS);
   setHandler(
     express()
@@ -45,7 +42,7 @@ export const startTestBackend = async () => {
     close: async () => {
       closeListener();
       await backend.close();
-      await Promise.all([database.drop(), rm(mediaDirectory, { recursive: true })]);
+      await deleteStorage();
     },
   };
 };

@@ -1,4 +1,4 @@
-import { signInUser } from "@bothways/test/server/scenarios";
+import { leaveCouple, signInUser } from "@bothways/test/server/scenarios";
 import { afterAll, beforeAll, describe, expect, test } from "vitest";
 
 import { resetBackend } from "../server/resetBackend";
@@ -62,8 +62,7 @@ describe.each([
 test("makes the demo couple anew after they have split", async () => {
   await ensureDemoCouple(server, "UTC");
   const formerAlex = await signInUser(server, { email: DEMO_EMAILS[0] });
-  const { couple } = await formerAlex.callRoute("getHome");
-  await formerAlex.callRoute("leaveCouple", { body: { coupleId: couple.id } });
+  await leaveCouple(formerAlex);
 
   await ensureDemoCouple(server, "UTC");
   const alex = await signInUser(server, { email: DEMO_EMAILS[0] });

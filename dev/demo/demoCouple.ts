@@ -73,7 +73,7 @@ const replayHistory = async ({ context, mailbox }: Backend, timezone: string) =>
 /** Creates Alex and Sam with their history, unless they have it and are still that couple. */
 export const ensureDemoCouple = (backend: Backend, timezone: string) =>
   // The timer would settle the couple at the present time while its past is still being written.
-  backend.jobRunner.pauseDuring(async () => {
+  backend.jobRunner.runWithJobsStopped(async () => {
     const { context } = backend;
     const { manager } = context.database;
 

@@ -41,7 +41,7 @@ export const openListener = async ({
 };
 
 /** Checks a port that another process will bind. Returns it, or a free one if `port` is 0. */
-export const checkPortIsFree = async (port: number) => {
+export const requireFreePort = async (port: number) => {
   const listener = await openListener({ port });
   listener.close();
   return listener.port;

@@ -12,7 +12,7 @@ import type { Backend } from "../server/backend";
 import { omitSignInLimits } from "../server/rateLimits";
 import { resetBackend } from "../server/resetBackend";
 import { readPageState } from "./pageState";
-import { buildFreshStartUrl, type PhoneTracker } from "./phones";
+import { buildClearStorageUrl, type PhoneTracker } from "./phones";
 
 const demoRequestSchema = z.object({ timezone: timezoneSchema });
 
@@ -26,12 +26,12 @@ export const createPageControlRouter = (backend: Backend, phones: PhoneTracker) 
     return backend.mailbox.listMails(email)[0]?.link;
   };
 
-  /** Each phone starts afresh, signed in as the address at its index in `emails` if there is one. */
+  /** Each phone starts with empty storage, signed in as the address at its index in `emails` if there is one. */
   const preparePhoneUrls = async (emails: readonly string[]) => {
     const urls: PhoneUrls = {};
     for (const [index, origin] of phones.origins.entries()) {
       const email = emails[index];
-      urls[origin] = buildFreshStartUrl(origin, email && (await sendSignInLink(origin, email)));
+      urls[origin] = buildClearStorageUrl(origin, email && (await sendSignInLink(origin, email)));
     }
     return urls;
   };

@@ -4,7 +4,7 @@ import { CoupleEntity } from "@bothways/db/entities/couples";
 import { findSession } from "@bothways/db/sql/findSession";
 import type { ServerContext } from "@bothways/server/context";
 import { hashToken } from "@bothways/server/lib/secrets";
-import type { ReceivedMail } from "@bothways/test/standIns/mailbox";
+import { getLinkToken, type ReceivedMail } from "@bothways/test/standIns/mailbox";
 
 import type { InboxItem, PageState, PhoneState } from "../pageContract";
 import type { Backend } from "../server/backend";
@@ -21,7 +21,7 @@ const toMailItem = async (
   { clock, database }: ServerContext,
   { to, subject, code, link }: ReceivedMail,
 ): Promise<InboxItem> => {
-  const token = new URL(link).searchParams.get("token") ?? "";
+  const token = getLinkToken(link);
   const challenge = await database.manager.findOneBy(SignInChallengeEntity, {
     tokenHash: hashToken(token),
   });

@@ -37,11 +37,11 @@ export const createPhoneTracker = (origins: string[]) => {
 export type PhoneTracker = ReturnType<typeof createPhoneTracker>;
 
 /** Returns the URL that erases a phone's storage and starts its app, from `signInLink` if one is given. */
-export const buildFreshStartUrl = (origin: string, signInLink?: string) =>
+export const buildClearStorageUrl = (origin: string, signInLink?: string) =>
   `${origin}${CLEAR_STORAGE_PATH}${signInLink ? new URL(signInLink).search : ""}`;
 
-/** Serves the URLs of `buildFreshStartUrl`. */
-export const createFreshStartRouter = ({ sessionTokensByOrigin }: PhoneTracker) =>
+/** Serves the URLs of `buildClearStorageUrl`. */
+export const createClearStorageRouter = ({ sessionTokensByOrigin }: PhoneTracker) =>
   Router().get(CLEAR_STORAGE_PATH, (request, response) => {
     const { token } = request.query;
     sessionTokensByOrigin.delete(getRequestOrigin(request));

@@ -11,11 +11,11 @@ import { CONTROLS_PATH } from "../controlSchemas";
 import type { AddCleanup } from "../lib/command";
 import { DEV_DIRECTORY, type Environment, getServicePort } from "../lib/environment";
 import { startExpo } from "../lib/expo";
-import { checkPortIsFree, openListener } from "../lib/listener";
+import { openListener, requireFreePort } from "../lib/listener";
 import { startBackend } from "../server/backend";
 import { createControlledApi } from "../server/controls";
 import { createPageControlRouter } from "./pageControls";
-import { createFreshStartRouter, createPhoneTracker } from "./phones";
+import { createClearStorageRouter, createPhoneTracker } from "./phones";
 
 type PageOptions = {
   environment: Environment;
@@ -38,7 +38,7 @@ export const servePage = async ({ environment, addCleanup, lan }: PageOptions) =
     await openListener({ port: getServicePort(environment, "firstPhone") }),
     await openListener({ port: getServicePort(environment, "secondPhone") }),
   ];
-  const expoPort = await checkPortIsFree(getServicePort(environment, "expo"));
+  const expoPort = await requireFreePort(getServicePort(environment, "expo"));
   const phones = createPhoneTracker(phoneListeners.map(({ url }) => url));
 
   const backend = await startBackend({
@@ -67,7 +67,7 @@ export const servePage = async ({ environment, addCleanup, lan }: PageOptions) =
 
   const expoProxy = createProxyMiddleware({ target: expo.url });
   for (const listener of phoneListeners) {
-    listener.setHandler(express().use(createFreshStartRouter(phones), apiRouter, expoProxy));
+    listener.setHandler(express().use(createClearStorageRouter(phones), apiRouter, expoProxy));
     listener.server.on("upgrade", expoProxy.upgrade);
     addCleanup(listener.close);
   }

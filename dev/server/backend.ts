@@ -1,4 +1,4 @@
-import { changeEventSchema } from "@bothways/core/contract/events";
+import { ALL_CHANGE_TOPICS } from "@bothways/core/contract/events";
 import { UserEntity } from "@bothways/db/entities/accounts";
 import type { AppleClient } from "@bothways/server/auth/appleClient";
 import type { ServerContext, ServerSettings } from "@bothways/server/context";
@@ -7,14 +7,15 @@ import { publishChanges } from "@bothways/server/events/channel";
 import { createLogger } from "@bothways/server/lib/logger";
 import { createSmtpMailer } from "@bothways/server/lib/mailer";
 import { createDirectoryStorage } from "@bothways/server/lib/storage";
+import { startMailbox } from "@bothways/test/standIns/mailbox";
 import { createPushRecorder } from "@bothways/test/standIns/pushRecorder";
 import { localPurchaseVerifier } from "@bothways/test/standIns/receipts";
 
 import { CONTROLS_PATH, type PurchaseOutcome } from "../controlSchemas";
-import { createMovableClock } from "./clock";
+import { createOffsetClock, loadClockOffset, saveClockOffset } from "./clock";
 import { prepareDatabase } from "./database";
 import { startJobRunner } from "./jobRunner";
-import { startClearableMailbox } from "./mailbox";
+import { connectToPeers } from "./peers";
 
 // Small, so that several servers fit in PostgreSQL's default of 100 connections.
 const DATABASE_POOL_SIZE = 5;
@@ -27,10 +28,9 @@ type BackendOptions = Omit<ServerSettings, "secretKey"> & {
 /** Makes every open app refetch, which also gives it the server's time. */
 const refreshOpenApps = async ({ database }: ServerContext) => {
   const users = await database.manager.find(UserEntity, { select: { id: true } });
-  const topics = changeEventSchema.shape.topics.element.options;
   await publishChanges(
     database,
-    users.map(({ id }) => ({ userIds: [id], topics })),
+    users.map(({ id }) => ({ userIds: [id], topics: ALL_CHANGE_TOPICS })),
   );
 };
 
@@ -41,8 +41,8 @@ export const startBackend = async ({
   ...settings
 }: BackendOptions) => {
   await prepareDatabase(settings.databaseUrl);
-  const clock = createMovableClock();
-  const mailbox = await startClearableMailbox();
+  const clock = createOffsetClock();
+  const mailbox = await startMailbox();
   const pushRecorder = createPushRecorder();
   const purchases: { outcome: PurchaseOutcome } = { outcome: "purchased" };
   const legalUrl = `${settings.publicUrl}${CONTROLS_PATH}/legal`;
@@ -63,8 +63,23 @@ export const startBackend = async ({
     purchaseVerifier: localPurchaseVerifier,
     appleClient,
   });
-  await clock.loadOffset(context.database);
-  const jobRunner = await startJobRunner(context);
+  const peers = await connectToPeers(context, (event) => {
+    if (event.type === "clockMoved") clock.offsetMs = event.offsetMs;
+    else void pushRecorder.sendNotice(event.delivery);
+  });
+  clock.offsetMs = await loadClockOffset(context.database);
+  const jobRunner = await startJobRunner({
+    ...context,
+    pushSender: {
+      sendNotice: (delivery) => peers.broadcastEvent({ type: "noticeSent", delivery }),
+    },
+  });
+
+  const moveClock = async (time: Date) => {
+    const offsetMs = time.getTime() - Date.now();
+    await saveClockOffset(context.database, offsetMs);
+    await peers.broadcastEvent({ type: "clockMoved", offsetMs });
+  };
 
   return {
     api: app,
@@ -74,12 +89,12 @@ export const startBackend = async ({
     purchases,
     pushRecorder,
     setTime: async (time: Date) => {
-      await jobRunner.settleAfter(() => clock.setTime(context.database, time));
+      await jobRunner.runClockChange(() => moveClock(time));
       await refreshOpenApps(context);
     },
     close: async () => {
       await jobRunner.stop();
-      await Promise.all([close(), mailbox.close()]);
+      await Promise.all([close(), peers.close(), mailbox.close()]);
     },
   };
 };

@@ -7,16 +7,25 @@ import {
   createPairedCouple,
   signInUser,
 } from "@bothways/test/server/scenarios";
-import { afterAll, beforeEach, describe, expect, test } from "vitest";
+import { afterAll, beforeEach, describe, expect, onTestFinished, test } from "vitest";
 
 import { startTestBackend } from "../testBackend";
-import { createMovableClock } from "./clock";
+import { startBackend } from "./backend";
 
 const WEDNESDAY = "2031-01-15T12:00:00.000Z";
 const NEXT_MONDAY = "2031-01-20T00:00:00.000Z";
 
 const server = await startTestBackend();
 const setClock = (now) => server.callControl("POST", "/clock", { now });
+
+const startPeer = async () => {
+  const peer = await startBackend({
+    ...server.context.settings,
+    mediaDirectory: server.mediaDirectory,
+  });
+  onTestFinished(peer.close);
+  return peer;
+};
 
 beforeEach(() => server.setTime(new Date(WEDNESDAY)));
 afterAll(server.close);
@@ -49,10 +58,15 @@ describe("the clock", () => {
     expect(data.topics).toEqual(expect.arrayContaining(["couple", "goals"]));
   });
 
-  test("is restored from the database", async () => {
-    const restoredClock = createMovableClock();
-    await restoredClock.loadOffset(server.context.database);
-    expect(restoredClock.now().toISOString()).toContain("2031-01-15T12:00:");
+  test("is restored by a server that starts later", async () => {
+    const peer = await startPeer();
+    expect(peer.context.clock.now().toISOString()).toContain("2031-01-15T12:00:");
+  });
+
+  test("moves on every server that shares the database", async () => {
+    const peer = await startPeer();
+    await setClock(NEXT_MONDAY);
+    await expect.poll(() => peer.context.clock.now().toISOString()).toContain("2031-01-20T00:00:");
   });
 
   test("refuses a value that is not an instant", async () => {
@@ -77,6 +91,17 @@ test("lists a notice as soon as its write has answered", async () => {
   await createCheckIn(alex, await createActiveGoal(alex, sam));
   const { body } = await server.callControl("GET", `/notices?token=${sam.pushToken}`);
   expect(body).toMatchObject([{ kind: "checkIn" }]);
+});
+
+test("lists a notice once on every server that shares the database", async () => {
+  const peer = await startPeer();
+  const { alex, sam } = await createPairedCouple(server);
+  await createCheckIn(alex, await createActiveGoal(alex, sam));
+  await waitForDueJobs(server.context);
+  for (const { pushRecorder } of [server, peer])
+    await expect
+      .poll(() => pushRecorder.listNotices(sam.pushToken))
+      .toMatchObject([{ kind: "checkIn" }]);
 });
 
 test("issues a receipt that buys a membership until expiresAt", async () => {

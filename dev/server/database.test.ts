@@ -1,25 +1,25 @@
-import { createTemporaryDatabase } from "@bothways/test/server/database";
-import { Client } from "pg";
+import { createTemporaryDatabase, runQuery } from "@bothways/test/server/database";
 import { expect, onTestFinished, test } from "vitest";
 
-import { checkPortIsFree } from "../lib/listener";
+import { requireFreePort } from "../lib/listener";
 import { prepareDatabase } from "./database";
 import { findDatabaseRemedy } from "./databaseRemedies";
 
-test("creates and migrates a database that does not exist", async () => {
-  const database = await createTemporaryDatabase();
-  await database.drop();
-  await prepareDatabase(database.url);
-  onTestFinished(database.drop);
+test.each([1, 3])(
+  "creates and migrates a missing database, with %i calls at once",
+  async (callCount) => {
+    const database = await createTemporaryDatabase();
+    await database.drop();
+    onTestFinished(database.drop);
 
-  const client = new Client(database.url);
-  await client.connect();
-  onTestFinished(() => client.end());
-  expect((await client.query("SELECT id FROM users")).rows).toEqual([]);
-});
+    await Promise.all(Array.from({ length: callCount }, () => prepareDatabase(database.url)));
+
+    expect((await runQuery(database.url, "SELECT id FROM users")).rows).toEqual([]);
+  },
+);
 
 test("names the address at which PostgreSQL does not answer", async () => {
-  const address = `127.0.0.1:${await checkPortIsFree(0)}`;
+  const address = `127.0.0.1:${await requireFreePort(0)}`;
   await expect(prepareDatabase(`postgres://robin@${address}/bothways`)).rejects.toThrow(
     `PostgreSQL isn't answering at ${address}`,
   );

@@ -1,27 +1,26 @@
 import { migrateDatabase } from "@bothways/db/dataSource";
-import { Client, escapeIdentifier } from "pg";
+import { runQuery, runWithConnection } from "@bothways/test/server/database";
+import { escapeIdentifier } from "pg";
 
 import { SetupError } from "../lib/command";
+import { CREATE_CLOCK_TABLE_SQL } from "./clock";
 import { findDatabaseRemedy } from "./databaseRemedies";
 
-const CONNECT_TIMEOUT_MS = 5000;
 const UNKNOWN_DATABASE_CODE = "3D000";
+// duplicate_database, or unique_violation when two CREATE DATABASE statements overlap.
+const DUPLICATE_DATABASE_CODE = /^(42P04|23505)$/;
 
-const runQuery = async (connectionString: string, sql: string) => {
-  const client = new Client({ connectionString, connectionTimeoutMillis: CONNECT_TIMEOUT_MS });
-  try {
-    await client.connect();
-    await client.query(sql);
-  } finally {
-    await client.end();
-  }
-};
+// Held until its connection closes, so that servers which start together migrate one at a time.
+const LOCK_MIGRATIONS_SQL = "SELECT pg_advisory_lock(hashtext('development migrations'))";
 
-const createDatabase = (databaseUrl: string) => {
+const createDatabase = async (databaseUrl: string) => {
   const url = new URL(databaseUrl);
   const name = escapeIdentifier(decodeURIComponent(url.pathname.slice(1)));
   url.pathname = "postgres";
-  return runQuery(url.href, `CREATE DATABASE ${name} TEMPLATE template0 ENCODING 'UTF8'`);
+  const sql = `CREATE DATABASE ${name} TEMPLATE template0 ENCODING 'UTF8'`;
+  await runQuery(url.href, sql).catch((error: NodeJS.ErrnoException) => {
+    if (!DUPLICATE_DATABASE_CODE.test(error.code ?? "")) throw error;
+  });
 };
 
 /** Creates the database of `databaseUrl` if it does not exist, and migrates it. */
@@ -31,7 +30,11 @@ export const prepareDatabase = async (databaseUrl: string) => {
       if (error.code !== UNKNOWN_DATABASE_CODE) throw error;
       return createDatabase(databaseUrl);
     });
-    await migrateDatabase(databaseUrl);
+    await runWithConnection(databaseUrl, async (client) => {
+      await client.query(LOCK_MIGRATIONS_SQL);
+      await migrateDatabase(databaseUrl);
+      await client.query(CREATE_CLOCK_TABLE_SQL);
+    });
   } catch (error) {
     const remedy = error instanceof Error && findDatabaseRemedy(error, databaseUrl);
     throw remedy ? new SetupError(remedy) : error;

@@ -15,14 +15,14 @@ export const startJobRunner = async (context: ServerContext) => {
 
   return {
     /** Drains the queue at the old time, calls `moveClock`, and settles what is due at the new time. */
-    settleAfter: (moveClock: () => Promise<void>) =>
+    runClockChange: (moveClock: () => Promise<void>) =>
       runExclusively(async () => {
         await waitForDueJobs(context);
         await moveClock();
         await jobs.runDueWork();
       }),
     /** Runs `task` with no timer or worker running, then drains the jobs that it queued. */
-    pauseDuring: (task: () => Promise<void>) =>
+    runWithJobsStopped: (task: () => Promise<void>) =>
       runExclusively(async () => {
         await jobs.stop();
         try {

@@ -13,7 +13,7 @@ export const resetBackend = async ({
   setTime,
 }: Backend) => {
   const { database, eventHub, storage } = context;
-  await jobRunner.pauseDuring(async () => {
+  await jobRunner.runWithJobsStopped(async () => {
     // Files are deleted by key, because MEDIA_DIR may hold others.
     const mediaKeys = (await database.manager.find(MediaEntity)).map(({ key }) => key);
     const tables = database.entityMetadatas.map(({ tableName }) => escapeIdentifier(tableName));

@@ -1,5 +1,7 @@
 import { once } from "node:events";
-import { type AddressInfo, connect, createServer, type Socket } from "node:net";
+import { connect, createServer, type Socket } from "node:net";
+
+import { listenOnLoopback } from "../server/loopback";
 
 /**
  * - `reset`: every connection is reset, as when the service is down.
@@ -46,8 +48,7 @@ export const startFaultProxy = async (targetUrl: string) => {
     forwardSocket(client, upstream);
     forwardSocket(upstream, client);
   });
-  await once(server.listen(0, "127.0.0.1"), "listening");
-  url.host = `127.0.0.1:${(server.address() as AddressInfo).port}`;
+  url.host = (await listenOnLoopback(server)).host;
 
   const setFault = (nextFault?: NetworkFault) => {
     fault = nextFault;

@@ -1,11 +1,11 @@
-import { Client } from "pg";
-import sharp from "sharp";
 import { expect, onTestFinished } from "vitest";
 
 import { createApiClient, createUploadForm } from "../server/apiClient";
+import { runQuery } from "../server/database";
+import { createImage } from "../server/images";
 import {
   createActiveGoal,
-  createCheckIn,
+  getCheckIn,
   pairUsers,
   signInUser,
   type TestUser,
@@ -39,19 +39,14 @@ export const connectUser = (server: { url: string }, user: TestUser): TestUser =
 export const requestSignInMail = (server: { url: string }, email = "alex@example.com") =>
   createApiClient(server.url).sendRequest("requestSignInEmail", { body: { email } });
 
-export const uploadPhoto = async (user: TestUser) => {
-  const photo = sharp({ create: { width: 64, height: 48, channels: 3, background: "teal" } });
-  return user.sendRequest("uploadMedia", { body: createUploadForm(await photo.jpeg().toBuffer()) });
-};
+/** `uploadImage` for an upload that may fail: returns the response. */
+export const requestUpload = async (user: TestUser) =>
+  user.sendRequest("uploadMedia", {
+    body: createUploadForm(await createImage().jpeg().toBuffer()),
+  });
 
-export const createPhotoCheckIn = async ({ alex, goal }: GrantedCouple) => {
-  const { id } = await createCheckIn(alex, goal);
-  const { body } = await uploadPhoto(alex);
-  return alex.callRoute("updateCheckIn", { params: { id }, body: { photoKey: body.mediaKey } });
-};
-
-export const fetchCheckInPhoto = async (viewer: TestUser, { id }: { id: string }) => {
-  const { photoUrl } = await viewer.callRoute("getCheckIn", { params: { id } });
+export const fetchCheckInPhoto = async (viewer: TestUser, checkIn: { id: string }) => {
+  const { photoUrl } = await getCheckIn(viewer, checkIn);
   return fetch(String(photoUrl));
 };
 
@@ -71,15 +66,8 @@ export const recordEvents = async (server: { url: string }, user: TestUser) => {
   return recording;
 };
 
-export const queryDatabase = async ({ database }: Deployment, sql: string) => {
-  const client = new Client({ connectionString: database.url });
-  await client.connect();
-  try {
-    return (await client.query(sql)).rows;
-  } finally {
-    await client.end();
-  }
-};
+export const queryDatabase = async ({ database }: Deployment, sql: string) =>
+  (await runQuery(database.url, sql)).rows;
 
 export const waitForEmptyQueue = (deployment: Deployment) =>
   expect

@@ -2,9 +2,11 @@ import { spawn } from "node:child_process";
 import { once } from "node:events";
 import { existsSync } from "node:fs";
 import { mkdtemp, open, readFile } from "node:fs/promises";
-import { type AddressInfo, createServer } from "node:net";
+import { createServer } from "node:net";
 import { join } from "node:path";
 import { setTimeout as delay } from "node:timers/promises";
+
+import { listenOnLoopback } from "../server/loopback";
 
 export const PROJECT_ROOT = join(import.meta.dirname, "../..");
 export const SERVER_BUILD_DIRECTORY = join(PROJECT_ROOT, "apps/server/dist");
@@ -27,9 +29,8 @@ export const getBuiltEntry = (fileName: "main.js" | "cli.js") => {
 };
 
 export const findFreePort = async () => {
-  const server = createServer().listen(0, "127.0.0.1");
-  await once(server, "listening");
-  const { port } = server.address() as AddressInfo;
+  const server = createServer();
+  const { port } = await listenOnLoopback(server);
   await once(server.close(), "close");
   return port;
 };

@@ -3,6 +3,8 @@ import { userInfo } from "node:os";
 
 import { Client, escapeIdentifier } from "pg";
 
+const CONNECT_TIMEOUT_MS = 10_000;
+
 /** Returns `DATABASE_URL` (by default localhost, as the system user), optionally with another database. */
 export const getDatabaseUrl = (databaseName?: string) => {
   const url = new URL(process.env.DATABASE_URL ?? "postgres://localhost/bothways");
@@ -12,15 +14,24 @@ export const getDatabaseUrl = (databaseName?: string) => {
   return url.href;
 };
 
-export const runAdminQuery = async (sql: string, values: unknown[] = []) => {
-  const client = new Client({ connectionString: getDatabaseUrl("postgres") });
-  await client.connect();
+/** Runs `action` on a new connection to `connectionString`, and then closes it. */
+export const runWithConnection = async <Result>(
+  connectionString: string,
+  action: (client: Client) => Promise<Result>,
+) => {
+  const client = new Client({ connectionString, connectionTimeoutMillis: CONNECT_TIMEOUT_MS });
   try {
-    return await client.query(sql, values);
+    await client.connect();
+    return await action(client);
   } finally {
     await client.end();
   }
 };
+
+export const runQuery = (connectionString: string, sql: string) =>
+  runWithConnection(connectionString, (client) => client.query(sql));
+
+export const runAdminQuery = (sql: string) => runQuery(getDatabaseUrl("postgres"), sql);
 
 /** Creates a database with a random name: empty, or a copy of `templateName`. */
 export const createTemporaryDatabase = async (templateName = "template0") => {

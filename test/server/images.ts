@@ -1,9 +1,7 @@
-import { randomUUID } from "node:crypto";
-
 import sharp from "sharp";
 
 import { createUploadForm } from "./apiClient";
-import { createCheckIn, type TestUser } from "./scenarios";
+import { createCheckIn, sendMessage, type TestUser, updateCheckIn } from "./scenarios";
 
 /** Returns a sharp pipeline for an image of one colour. */
 export const createImage = ({ width = 8, height = 6, background = "teal" } = {}) =>
@@ -15,15 +13,10 @@ export const uploadImage = async (user: TestUser, bytes?: Uint8Array) => {
   return (await user.callRoute("uploadMedia", { body })).mediaKey;
 };
 
-export const sendPicture = async (sender: TestUser, recipient: TestUser, bytes?: Uint8Array) => {
-  const mediaKey = await uploadImage(sender, bytes);
-  return sender.callRoute("sendMessage", {
-    body: { id: randomUUID(), toId: recipient.id, kind: "picture", mediaKey },
-  });
-};
+export const sendPicture = async (sender: TestUser, recipient: TestUser, bytes?: Uint8Array) =>
+  sendMessage(sender, recipient, { kind: "picture", mediaKey: await uploadImage(sender, bytes) });
 
 export const createPhotoCheckIn = async (owner: TestUser, goal: { id: string }, fields = {}) => {
-  const { id } = await createCheckIn(owner, goal, fields);
-  const photoKey = await uploadImage(owner);
-  return owner.callRoute("updateCheckIn", { params: { id }, body: { photoKey } });
+  const checkIn = await createCheckIn(owner, goal, fields);
+  return updateCheckIn(owner, checkIn, { photoKey: await uploadImage(owner) });
 };

@@ -5,7 +5,14 @@ import type { RouteName } from "@bothways/core/contract/routes";
 import { createReceipt } from "../standIns/receipts";
 import { createUploadForm, type RequestParts } from "./apiClient";
 import { createImage, createPhotoCheckIn } from "./images";
-import { createActiveGoal, type TestUser, wrapGift } from "./scenarios";
+import {
+  createActiveGoal,
+  createEmailAddress,
+  sendMessage,
+  startLiveSession,
+  type TestUser,
+  wrapGift,
+} from "./scenarios";
 
 /** The title, note or text of every sample record. */
 export const SAMPLE_TEXT = "Between the two of us";
@@ -19,12 +26,8 @@ export const createSampleRecords = async (owner: TestUser, partner: TestUser) =>
     goal,
     checkIn: await createPhotoCheckIn(owner, goal, { note: SAMPLE_TEXT }),
     gift: await wrapGift(owner, { text: SAMPLE_TEXT, hint: SAMPLE_TEXT }),
-    liveSession: await owner.callRoute("startLiveSession", {
-      body: { id: randomUUID(), goalId: goal.id },
-    }),
-    message: await owner.callRoute("sendMessage", {
-      body: { id: randomUUID(), toId: partner.id, kind: "nudge", text: SAMPLE_TEXT },
-    }),
+    liveSession: await startLiveSession(owner, goal),
+    message: await sendMessage(owner, partner, { text: SAMPLE_TEXT }),
   };
 };
 
@@ -38,8 +41,8 @@ export const buildSampleRequests = ({
   liveSession,
   message,
 }: SampleRecords): Partial<Record<RouteName, RequestParts>> => ({
-  requestSignInEmail: { body: { email: `${randomUUID()}@example.com` } },
-  verifySignIn: { body: { email: `${randomUUID()}@example.com`, code: "123456" } },
+  requestSignInEmail: { body: { email: createEmailAddress() } },
+  verifySignIn: { body: { email: createEmailAddress(), code: "123456" } },
   receiveAppleCallback: { body: new URLSearchParams({ state: "state" }) },
   signInWithApple: { body: { identityToken: "token", nonce: "nonce", authorizationCode: "code" } },
   joinCouple: { body: { code: "000000" } },

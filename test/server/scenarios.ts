@@ -17,6 +17,8 @@ type Profile = { email?: string; displayName?: string; timezone?: string };
 
 const MEMBERSHIP_EXPIRY = new Date("2099-01-01T00:00:00Z");
 
+export const createEmailAddress = () => `${randomUUID()}@example.com`;
+
 const signInByEmail = async (server: ScenarioServer, email: string) => {
   const anonymous = createApiClient(server.url);
   await anonymous.callRoute("requestSignInEmail", { body: { email } });
@@ -27,7 +29,7 @@ const signInByEmail = async (server: ScenarioServer, email: string) => {
 /** Signs in, completes the profile and registers a push token. */
 export const signInUser = async (
   server: ScenarioServer,
-  { email = `${randomUUID()}@example.com`, ...profile }: Profile = {},
+  { email = createEmailAddress(), ...profile }: Profile = {},
 ) => {
   const { token, user } = await (server.signIn?.(email) ?? signInByEmail(server, email));
   const client = createApiClient(server.url, token);
@@ -83,6 +85,9 @@ export const createCheckIn = (owner: TestUser, goal: { id: string }, fields = {}
 export const createCheckIns = (owner: TestUser, goal: { id: string }, count: number) =>
   Promise.all(Array.from({ length: count }, () => createCheckIn(owner, goal)));
 
+export const updateCheckIn = (owner: TestUser, { id }: { id: string }, changes: object) =>
+  owner.callRoute("updateCheckIn", { params: { id }, body: changes });
+
 export const deleteCheckIn = (owner: TestUser, { id }: { id: string }) =>
   owner.callRoute("deleteCheckIn", { params: { id } });
 
@@ -91,6 +96,9 @@ export const getCheckIn = (viewer: TestUser, { id }: { id: string }) =>
 
 export const getGoal = (viewer: TestUser, { id }: { id: string }) =>
   viewer.callRoute("getGoal", { params: { id } });
+
+export const getFirstWeek = async (viewer: TestUser, goal: { id: string }) =>
+  (await getGoal(viewer, goal)).weeks[0];
 
 export const updateGoal = (owner: TestUser, { id }: { id: string }, changes: object) =>
   owner.callRoute("updateGoal", { params: { id }, body: changes });

@@ -1,4 +1,5 @@
-import { createSession, findOrCreateUser } from "@bothways/server/auth/sessions";
+import { createSession } from "@bothways/server/auth/sessions";
+import { findOrCreateUser } from "@bothways/server/users/findOrCreateUser";
 import { afterAll, beforeEach } from "vitest";
 
 import { DEFAULT_TEST_TIME, startTestServer } from "./testServer";

@@ -1,9 +1,4 @@
-import { once } from "node:events";
-import { mkdtemp, rm } from "node:fs/promises";
 import { createServer as createHttpServer } from "node:http";
-import type { AddressInfo } from "node:net";
-import { tmpdir } from "node:os";
-import { join } from "node:path";
 
 import type { ServerDependencies, ServerSettings } from "@bothways/server/context";
 import { createServer } from "@bothways/server/createServer";
@@ -15,8 +10,9 @@ import { createDirectoryStorage } from "@bothways/server/lib/storage";
 import { startMailbox } from "../standIns/mailbox";
 import { createPushRecorder } from "../standIns/pushRecorder";
 import { localPurchaseVerifier } from "../standIns/receipts";
-import { createTemporaryDatabase } from "./database";
 import { waitForDueJobs } from "./jobs";
+import { closeHttpServer, listenOnLoopback } from "./loopback";
+import { createTemporaryStorage } from "./temporaryStorage";
 
 /** A Wednesday. Its week runs from 2027-01-11 to 2027-01-17. */
 export const DEFAULT_TEST_TIME = "2027-01-13T12:00:00.000Z";
@@ -27,9 +23,8 @@ type TestServerOverrides = Partial<Omit<ServerDependencies, "settings">> & {
 
 /** Starts the API and its jobs on a free port. `getDependencies` receives the API's URL. */
 const startInstance = async (getDependencies: (url: string) => ServerDependencies) => {
-  const httpServer = createHttpServer().listen(0, "127.0.0.1");
-  await once(httpServer, "listening");
-  const url = `http://127.0.0.1:${(httpServer.address() as AddressInfo).port}`;
+  const httpServer = createHttpServer();
+  const { url } = await listenOnLoopback(httpServer);
   const { app, context, close } = await createServer(getDependencies(url));
   httpServer.on("request", app);
   const jobs = await startJobs(context);
@@ -39,7 +34,7 @@ const startInstance = async (getDependencies: (url: string) => ServerDependencie
     context,
     runDueWork: jobs.runDueWork,
     close: async () => {
-      httpServer.close().closeAllConnections();
+      await closeHttpServer(httpServer);
       await jobs.stop();
       await close();
     },
@@ -48,8 +43,9 @@ const startInstance = async (getDependencies: (url: string) => ServerDependencie
 
 /** Starts the real server, with its jobs, on a database and media directory of its own and a stopped clock. */
 export const startTestServer = async (overrides: TestServerOverrides = {}) => {
-  const database = await createTemporaryDatabase(process.env.TEST_TEMPLATE_DATABASE);
-  const mediaDirectory = await mkdtemp(join(tmpdir(), "bothways-media-"));
+  const { databaseUrl, mediaDirectory, deleteStorage } = await createTemporaryStorage(
+    process.env.TEST_TEMPLATE_DATABASE,
+  );
   const mailbox = await startMailbox();
   const pushRecorder = createPushRecorder();
   let now = new Date(DEFAULT_TEST_TIME);
@@ -63,7 +59,7 @@ export const startTestServer = async (overrides: TestServerOverrides = {}) => {
     purchaseVerifier: localPurchaseVerifier,
     ...overrides,
     settings: {
-      databaseUrl: database.url,
+      databaseUrl,
       publicUrl,
       secretKey: "secret key for tests",
       ...overrides.settings,
@@ -97,11 +93,7 @@ export const startTestServer = async (overrides: TestServerOverrides = {}) => {
     },
     close: async () => {
       await Promise.all(instances.map((instance) => instance.close()));
-      await Promise.all([
-        mailbox.close(),
-        database.drop(),
-        rm(mediaDirectory, { recursive: true }),
-      ]);
+      await Promise.all([mailbox.close(), deleteStorage()]);
     },
   };
 };

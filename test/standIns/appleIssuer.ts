@@ -1,11 +1,12 @@
 import { randomUUID } from "node:crypto";
-import { once } from "node:events";
-import type { AddressInfo } from "node:net";
+import { createServer } from "node:http";
 
 import { html } from "@bothways/server/lib/html";
 import { renderPage } from "@bothways/server/lib/htmlPage";
 import express, { type RequestHandler } from "express";
 import { exportJWK, exportPKCS8, generateKeyPair, type JWTPayload, jwtVerify, SignJWT } from "jose";
+
+import { closeHttpServer, listenOnLoopback } from "../server/loopback";
 
 const CLIENT = { clientId: "test.bothways.signin", teamId: "TESTTEAM01", keyId: "TESTKEY001" };
 const ISSUER_KEY_HEADER = { alg: "RS256", kid: "issuer-key" };
@@ -33,9 +34,8 @@ export const startAppleIssuer = async () => {
   const issuerKeys = await generateKeyPair("RS256");
   const clientKeys = await generateKeyPair("ES256", { extractable: true });
   const app = express().use(express.urlencoded());
-  const httpServer = app.listen(0, "127.0.0.1");
-  await once(httpServer, "listening");
-  const issuer = `http://127.0.0.1:${(httpServer.address() as AddressInfo).port}`;
+  const httpServer = createServer(app);
+  const { url: issuer } = await listenOnLoopback(httpServer);
 
   const grantsByCode = new Map<string, { claims: JWTPayload; redirectUri: string }>();
   const subjectsByRefreshToken = new Map<string, string | undefined>();
@@ -122,9 +122,6 @@ export const startAppleIssuer = async () => {
     /** Lists the refresh tokens of `subject` that have not been revoked. */
     listRefreshTokens: (subject: string) =>
       [...subjectsByRefreshToken].filter(([, sub]) => sub === subject).map(([token]) => token),
-    close: async () => {
-      httpServer.close().closeAllConnections();
-      await once(httpServer, "close");
-    },
+    close: () => closeHttpServer(httpServer),
   };
 };

@@ -1,8 +1,7 @@
-import { once } from "node:events";
-import type { AddressInfo } from "node:net";
-
 import { simpleParser } from "mailparser";
 import { SMTPServer } from "smtp-server";
+
+import { listenOnLoopback } from "../server/loopback";
 
 export type ReceivedMail = {
   to: string;
@@ -11,6 +10,8 @@ export type ReceivedMail = {
   link: string;
   code: string;
 };
+
+export const getLinkToken = (link: string) => new URL(link).searchParams.get("token") ?? "";
 
 /** Starts an SMTP server on a free loopback port and keeps what it receives. */
 export const startMailbox = async () => {
@@ -29,12 +30,15 @@ export const startMailbox = async () => {
       }, onStored);
     },
   });
-  await once(smtpServer.listen(0, "127.0.0.1"), "listening");
+  const { host } = await listenOnLoopback(smtpServer.server);
 
   return {
-    smtpUrl: `smtp://127.0.0.1:${(smtpServer.server.address() as AddressInfo).port}`,
+    smtpUrl: `smtp://${host}`,
     /** Lists the mails sent to `to`, or all of them, newest first. */
     listMails: (to?: string) => mails.filter((mail) => !to || mail.to === to.trim().toLowerCase()),
+    clearMails: () => {
+      mails.length = 0;
+    },
     close: () => new Promise<void>((resolve) => smtpServer.close(() => resolve())),
   };
 };

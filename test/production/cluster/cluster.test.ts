@@ -7,17 +7,17 @@ import sharp from "sharp";
 import { afterAll, expect, test } from "vitest";
 
 import { createApiClient } from "../../server/apiClient";
+import { createPhotoCheckIn } from "../../server/images";
 import { createCheckIn } from "../../server/scenarios";
 import { createDeployment } from "../deployment";
 import { type NetworkFault, startFaultProxy } from "../faultProxy";
 import {
   connectUser,
   createGrantedCouple,
-  createPhotoCheckIn,
   fetchCheckInPhoto,
   recordEvents,
   requestSignInMail,
-  uploadPhoto,
+  requestUpload,
   waitForEmptyQueue,
 } from "../scenarios";
 
@@ -52,18 +52,21 @@ const couple = await createGrantedCouple(deployment, firstApi);
 const samOnSecondApi = connectUser(secondApi, couple.sam);
 
 test("a photo uploaded to one process is served by the other, from the bucket", async () => {
-  const response = await fetchCheckInPhoto(samOnSecondApi, await createPhotoCheckIn(couple));
+  const response = await fetchCheckInPhoto(
+    samOnSecondApi,
+    await createPhotoCheckIn(couple.alex, couple.goal),
+  );
 
   expect(response.url).toContain(secondApi.url);
   expect(await sharp(await response.arrayBuffer()).metadata()).toMatchObject({
-    width: 64,
-    height: 48,
+    width: 8,
+    height: 6,
   });
   expect(existsSync(deployment.mediaDirectory)).toBe(false);
 });
 
 test("the job process erases a deleted photo from the bucket", async () => {
-  const { id, photoKey } = await createPhotoCheckIn(couple);
+  const { id, photoKey } = await createPhotoCheckIn(couple.alex, couple.goal);
   const readPhoto = () => readMediaFile(bucket, String(photoKey), "full");
   await readPhoto();
 
@@ -116,10 +119,10 @@ test("a sign-in code sent by one process is accepted by the other", async () => 
 test.each<NetworkFault>(["reset", "blackHole"])(
   "store fault %s answers uploads and photos with 503 until it ends",
   async (fault) => {
-    const checkIn = await createPhotoCheckIn(couple);
+    const checkIn = await createPhotoCheckIn(couple.alex, couple.goal);
     const getStatuses = async () => {
       const [upload, photo] = await Promise.all([
-        uploadPhoto(couple.alex),
+        requestUpload(couple.alex),
         fetchCheckInPhoto(samOnSecondApi, checkIn),
       ]);
       return { upload: upload.status, photo: photo.status };

@@ -6,13 +6,13 @@ import { promisify } from "node:util";
 import { expect, onTestFinished, test } from "vitest";
 
 import { createTemporaryDatabase } from "../../server/database";
+import { createPhotoCheckIn } from "../../server/images";
 import { createCheckIn } from "../../server/scenarios";
 import { createDeployment, type Deployment } from "../deployment";
 import {
   closeAfterTest,
   connectUser,
   createGrantedCouple,
-  createPhotoCheckIn,
   fetchCheckInPhoto,
   queryDatabase,
   recordEvents,
@@ -43,7 +43,12 @@ const startServerWithPhoto = async () => {
   const deployment = closeAfterTest(await createDeployment());
   const server = await deployment.startServer();
   const couple = await createGrantedCouple(deployment, server);
-  return { deployment, server, ...couple, checkIn: await createPhotoCheckIn(couple) };
+  return {
+    deployment,
+    server,
+    ...couple,
+    checkIn: await createPhotoCheckIn(couple.alex, couple.goal),
+  };
 };
 
 test("a restored server keeps sessions and photos, and its writes and jobs work", async () => {

@@ -1,9 +1,8 @@
-import { once } from "node:events";
 import { createServer, type ServerResponse } from "node:http";
 import { createRequire } from "node:module";
-import type { AddressInfo } from "node:net";
 import { join } from "node:path";
 
+import { closeHttpServer, listenOnLoopback } from "../../server/loopback";
 import type { Deployment } from "../deployment";
 import type { Command, Variables } from "../serverProcess";
 
@@ -16,9 +15,8 @@ const PUSH_WORKER_COMMAND: Command = [
 /** A push service on loopback, for the job processes that `startWorker` starts. */
 export const startPushService = async () => {
   const heldResponses: ServerResponse[] = [];
-  const httpServer = createServer().listen(0, "127.0.0.1");
-  await once(httpServer, "listening");
-  const url = `http://127.0.0.1:${(httpServer.address() as AddressInfo).port}`;
+  const httpServer = createServer();
+  const { url } = await listenOnLoopback(httpServer);
 
   const service = {
     url,
@@ -34,10 +32,7 @@ export const startPushService = async () => {
         { PROCESS_ROLE: "jobs", PUSH_URL: url, ...variables },
         PUSH_WORKER_COMMAND,
       ),
-    close: async () => {
-      httpServer.close().closeAllConnections();
-      await once(httpServer, "close");
-    },
+    close: () => closeHttpServer(httpServer),
   };
 
   httpServer.on("request", (request, response) => {

@@ -2,23 +2,23 @@ import { readdir, rename, rm, writeFile } from "node:fs/promises";
 
 import { expect, test } from "vitest";
 
+import { createPhotoCheckIn } from "../../server/images";
 import { createDeployment } from "../deployment";
 import {
   closeAfterTest,
   createGrantedCouple,
-  createPhotoCheckIn,
   fetchCheckInPhoto,
-  uploadPhoto,
+  requestUpload,
   waitForEmptyQueue,
 } from "../scenarios";
 import { startCheckInLoad } from "./checkInLoad";
 
-/** Stores a photo, and then puts a file in the media directory's place, so that every access fails. */
+/** Stores a photo, and then replaces the media directory with a file, so that every access fails. */
 const startStorageOutage = async () => {
   const deployment = closeAfterTest(await createDeployment());
   const server = await deployment.startServer();
   const couple = await createGrantedCouple(deployment, server);
-  const checkIn = await createPhotoCheckIn(couple);
+  const checkIn = await createPhotoCheckIn(couple.alex, couple.goal);
   const { mediaDirectory } = deployment;
   await rename(mediaDirectory, `${mediaDirectory}.offline`);
   await writeFile(mediaDirectory, "");
@@ -33,12 +33,12 @@ const startStorageOutage = async () => {
 test("an upload answers 503 until the media directory is back", async () => {
   const { alex, endOutage } = await startStorageOutage();
 
-  expect(await uploadPhoto(alex)).toMatchObject({
+  expect(await requestUpload(alex)).toMatchObject({
     status: 503,
     body: { error: { code: "storageUnavailable" } },
   });
   await endOutage();
-  expect((await uploadPhoto(alex)).body).toEqual({ mediaKey: expect.any(String) });
+  expect((await requestUpload(alex)).body).toEqual({ mediaKey: expect.any(String) });
 });
 
 test("a photo answers 503 until the media directory is back", async () => {

@@ -2,15 +2,11 @@ import { randomUUID } from "node:crypto";
 
 import { afterAll, expect, test } from "vitest";
 
+import { createPhotoCheckIn } from "../../server/images";
 import { createCheckIn, pairUsers, signInUser } from "../../server/scenarios";
 import { createReceipt } from "../../standIns/receipts";
 import { createDeployment } from "../deployment";
-import {
-  createGrantedCouple,
-  createPhotoCheckIn,
-  fetchCheckInPhoto,
-  recordEvents,
-} from "../scenarios";
+import { createGrantedCouple, fetchCheckInPhoto, recordEvents } from "../scenarios";
 
 const deployment = await createDeployment();
 afterAll(deployment.close);
@@ -29,7 +25,10 @@ test("after sign-in, pairing and a grant, a check-in reaches the partner", async
 });
 
 test("an uploaded photo is served to the partner", async () => {
-  const response = await fetchCheckInPhoto(couple.sam, await createPhotoCheckIn(couple));
+  const response = await fetchCheckInPhoto(
+    couple.sam,
+    await createPhotoCheckIn(couple.alex, couple.goal),
+  );
 
   expect(response.headers.get("Content-Type")).toBe("image/jpeg");
 });

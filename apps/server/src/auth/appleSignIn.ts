@@ -9,7 +9,8 @@ import { MoreThan } from "typeorm";
 
 import type { ServerContext } from "../context";
 import { createToken, hashToken, signParts } from "../lib/secrets";
-import { createSession, findOrCreateUser } from "./sessions";
+import { findOrCreateUser } from "../users/findOrCreateUser";
+import { createSession } from "./sessions";
 
 export const getAppleRedirectUri = ({ settings }: ServerContext) =>
   `${settings.publicUrl}${routes.receiveAppleCallback.path}`;

@@ -1,8 +1,8 @@
-import { randomUUID } from "node:crypto";
-
 import { createApiClient } from "@bothways/test/server/apiClient";
+import { createEmailAddress } from "@bothways/test/server/scenarios";
 import { dumpDatabase } from "@bothways/test/server/storedData";
 import { DEFAULT_TEST_TIME, startTestServer } from "@bothways/test/server/testServer";
+import { getLinkToken } from "@bothways/test/standIns/mailbox";
 import { addHours } from "date-fns/addHours";
 import { addSeconds } from "date-fns/addSeconds";
 import { afterAll, beforeEach, describe, expect, test, vi } from "vitest";
@@ -14,17 +14,16 @@ afterAll(server.close);
 beforeEach(() => server.setTime(DEFAULT_TEST_TIME));
 
 const anonymous = createApiClient(server.url);
-const createAddress = () => `${randomUUID()}@example.com`;
 const requestMail = (email) => anonymous.sendRequest("requestSignInEmail", { body: { email } });
 const verifySignIn = (body) => anonymous.sendRequest("verifySignIn", { body });
 
 /** Requests a mail and returns the two bodies that redeem it. */
-const receiveMail = async (email = createAddress()) => {
+const receiveMail = async (email = createEmailAddress()) => {
   await requestMail(email);
   const [{ link, code }] = server.mailbox.listMails(email);
   return {
     url: link,
-    link: { token: new URL(link).searchParams.get("token") },
+    link: { token: getLinkToken(link) },
     code: { email, code },
   };
 };
@@ -77,7 +76,7 @@ test("of simultaneous uses of one mail, exactly one succeeds", async () => {
 });
 
 test("two first sign-ins at once share one account", async () => {
-  const email = createAddress();
+  const email = createEmailAddress();
   const mails = [await receiveMail(email), await receiveMail(email)];
 
   const [first, second] = await Promise.all(mails.map(({ link }) => verifySignIn(link)));
@@ -88,11 +87,11 @@ test("two first sign-ins at once share one account", async () => {
 test("a code does not work for another address", async () => {
   const { code } = await receiveMail();
 
-  expect((await verifySignIn({ ...code, email: createAddress() })).status).toBe(401);
+  expect((await verifySignIn({ ...code, email: createEmailAddress() })).status).toBe(401);
 });
 
 test("an address is trimmed and compared without case", async () => {
-  const email = createAddress();
+  const email = createEmailAddress();
   const { user } = await signIn(email);
 
   expect((await signIn(` ${email.toUpperCase()} `)).user.id).toBe(user.id);
@@ -101,7 +100,7 @@ test("an address is trimmed and compared without case", async () => {
 test("known and unknown addresses get the same reply", async () => {
   const { user } = await signIn();
 
-  for (const email of [user.email, createAddress()]) {
+  for (const email of [user.email, createEmailAddress()]) {
     expect(await requestMail(email)).toMatchObject({ status: 202, body: "" });
   }
 });
@@ -119,7 +118,7 @@ test("the database holds no link token, code or session token", async () => {
 });
 
 test("a failed delivery gets 503 and does not count towards the address's limit", async () => {
-  const email = createAddress();
+  const email = createEmailAddress();
   const sendMail = vi.spyOn(server.context.mailer, "sendMail").mockRejectedValue(new Error("down"));
   for (let attempt = 0; attempt < 6; attempt += 1) {
     expect((await requestMail(email)).body.error.code).toBe("mailUnavailable");

@@ -9,7 +9,8 @@ import { type EntityManager, MoreThan } from "typeorm";
 
 import type { ServerContext } from "../context";
 import { createToken, hashToken, isSameSecret, signParts } from "../lib/secrets";
-import { createSession, findOrCreateUser } from "./sessions";
+import { findOrCreateUser } from "../users/findOrCreateUser";
+import { createSession } from "./sessions";
 import { buildSignInMail } from "./signInMail";
 
 const MAX_FAILED_ATTEMPTS_PER_MAIL = 5;

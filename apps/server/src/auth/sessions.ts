@@ -1,39 +1,22 @@
-import { randomUUID } from "node:crypto";
-
 import type { SignInResult } from "@bothways/core/contract/auth";
 import { ApiError } from "@bothways/core/errors";
 import { SESSION_IDLE_LIFETIME_DAYS } from "@bothways/core/limits";
 import type { UserRecord } from "@bothways/core/records";
-import { createUserRecord } from "@bothways/core/rules/profile";
 import { toUserView } from "@bothways/core/views/users";
-import { SessionEntity, UserEntity } from "@bothways/db/entities/accounts";
+import { SessionEntity } from "@bothways/db/entities/accounts";
 import { findSession } from "@bothways/db/sql/findSession";
 import { subHours } from "date-fns/subHours";
 import type { EntityManager } from "typeorm";
 
 import type { ServerContext, UserContext } from "../context";
 import { runUserTransaction } from "../couples/transaction";
-import { createJob, queueJobs } from "../jobs/queue";
+import { endEventStreams } from "../events/endEventStreams";
 import { createToken, hashToken } from "../lib/secrets";
 
 // `lastUsedAt` is written at most this often, so that most requests only read their session.
 const LAST_USE_PRECISION_HOURS = 1;
 
 export const getSessionIdleCutoff = (now: Date) => subHours(now, SESSION_IDLE_LIFETIME_DAYS * 24);
-
-/** Returns the user with the verified `email`, or a new user if there is none or `email` is null. */
-export const findOrCreateUser = async (
-  manager: EntityManager,
-  fields: Pick<UserRecord, "email" | "displayName" | "createdAt">,
-) => {
-  const existingUser =
-    fields.email === null ? null : await manager.findOneBy(UserEntity, { email: fields.email });
-  if (existingUser) return existingUser;
-
-  const user = createUserRecord({ id: randomUUID(), ...fields });
-  await manager.insert(UserEntity, user);
-  return user;
-};
 
 export const createSession = async (
   manager: EntityManager,
@@ -64,13 +47,6 @@ export const authenticateToken = async (
   }
   return session;
 };
-
-export const endEventStreams = (manager: EntityManager, userId: string) =>
-  queueJobs(manager, [
-    createJob("publishChanges", {
-      changes: [{ userIds: [userId], topics: [], endsStreams: true }],
-    }),
-  ]);
 
 export const signOut = (context: UserContext, token: string) =>
   runUserTransaction(context, async ({ manager, user }) => {

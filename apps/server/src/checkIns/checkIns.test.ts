@@ -11,19 +11,15 @@ import {
   createPairedCouple,
   deleteCheckIn,
   getCheckIn,
-  getGoal,
+  getFirstWeek,
   setTimezone,
+  updateCheckIn,
 } from "@bothways/test/server/scenarios";
 import { setUpTestServer } from "@bothways/test/server/setUpTestServer";
 import { DEFAULT_TEST_TIME } from "@bothways/test/server/testServer";
 import { describe, expect, test } from "vitest";
 
 const server = await setUpTestServer();
-
-const getFirstWeek = async (viewer, goal) => (await getGoal(viewer, goal)).weeks[0];
-
-const updateCheckIn = (owner, { id }, changes) =>
-  owner.callRoute("updateCheckIn", { params: { id }, body: changes });
 
 describe("counting", () => {
   test("a week is open below its target", async () => {

@@ -27,45 +27,46 @@ const lockCouples = async (manager: EntityManager, coupleIds: (string | null)[])
   return states;
 };
 
-const mergeStates = (invited: CoupleState, joiner: JoinerRecords): CoupleState => ({
-  couple: invited.couple,
-  members: [...invited.members, ...joiner.members],
-  goals: [...invited.goals, ...joiner.goals],
-  gifts: [...invited.gifts, ...joiner.gifts],
-  liveSessions: [...invited.liveSessions, ...joiner.liveSessions],
+const mergeStates = (inviterState: CoupleState, joiner: JoinerRecords): CoupleState => ({
+  couple: inviterState.couple,
+  members: [...inviterState.members, ...joiner.members],
+  goals: [...inviterState.goals, ...joiner.goals],
+  gifts: [...inviterState.gifts, ...joiner.gifts],
+  liveSessions: [...inviterState.liveSessions, ...joiner.liveSessions],
 });
 
 const joinByCode = (context: UserContext, inviteCode: string) =>
   context.database.transaction(async (manager) => {
     const { viewer, clock } = context;
-    const invite = await manager.findOneBy(CoupleEntity, { inviteCode });
-    if (!invite) throw new ApiError("inviteUnknown");
+    const invitingCouple = await manager.findOneBy(CoupleEntity, { inviteCode });
+    if (!invitingCouple) throw new ApiError("inviteUnknown");
 
-    const states = await lockCouples(manager, [invite.id, viewer.coupleId]);
-    const invited = states.find(({ couple }) => couple.inviteCode === inviteCode);
-    const own = states.find(({ couple }) => couple.id === viewer.coupleId);
-    if (!invited) throw new ApiError("inviteUnknown");
+    const states = await lockCouples(manager, [invitingCouple.id, viewer.coupleId]);
+    const inviterState = states.find(({ couple }) => couple.inviteCode === inviteCode);
+    const joinerState = states.find(({ couple }) => couple.id === viewer.coupleId);
+    if (!inviterState) throw new ApiError("inviteUnknown");
     // A joiner whose reply was lost sends the same code again.
-    if (invited === own && invited.couple.inviterId !== viewer.id)
-      return toCoupleView(invited, context);
-    assertInviteUsable(invited.couple, viewer.id, clock.now());
-    if (own?.couple.pairedAt) throw new ApiError("alreadyPaired");
+    if (inviterState === joinerState && inviterState.couple.inviterId !== viewer.id)
+      return toCoupleView(inviterState, context);
+    assertInviteUsable(inviterState.couple, viewer.id, clock.now());
+    if (joinerState?.couple.pairedAt) throw new ApiError("alreadyPaired");
 
-    const joinerRecords = own ?? {
+    const joinerRecords = joinerState ?? {
       members: [await lockUnpairedUser(manager, viewer.id)],
       goals: [],
       gifts: [],
       liveSessions: [],
     };
-    const update = beginSettledUpdate(mergeStates(invited, joinerRecords), clock.now());
+    const update = beginSettledUpdate(mergeStates(inviterState, joinerRecords), clock.now());
     const [inviter, joiner] = update.members;
     if (!inviter || !joiner) throw new ApiError("concurrentChange");
 
     pairMembers(update, { inviter, joiner });
+    // The hints of a waiting gift were written before it had a receiver.
     for (const { id, coupleId, receiverId } of update.gifts) {
       await manager.update(MessageEntity, { giftId: id }, { coupleId, toId: receiverId });
     }
-    if (own) await manager.delete(CoupleEntity, own.couple.id);
+    if (joinerState) await manager.delete(CoupleEntity, joinerState.couple.id);
     await refreshMembership(manager, update);
     settleCouple(update);
     await saveUpdates(manager, [update]);

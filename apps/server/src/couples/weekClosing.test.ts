@@ -6,6 +6,7 @@ import {
   createCoupleWithGoal,
   createGoal,
   createPairedCouple,
+  getFirstWeek,
   getGoal,
   sendMessage,
   setTimezone,
@@ -26,8 +27,6 @@ const setClock = (time) => {
 
 const server = await setUpTestServer({ clock: { now: () => now } });
 beforeEach(() => setClock(DEFAULT_TEST_TIME));
-
-const getFirstWeek = async (viewer, goal) => (await getGoal(viewer, goal)).weeks[0];
 
 const createGoalInZone = async (timezone, fields = {}) => {
   const { alex, sam } = await createPairedCouple(server, { timezone });

@@ -1,15 +1,16 @@
 import type { ServerResponse } from "node:http";
 
 import {
+  ALL_CHANGE_TOPICS,
   CHANGE_EVENT_NAME,
-  changeEventSchema,
   EVENT_KEEP_ALIVE_SECONDS,
 } from "@bothways/core/contract/events";
 import { createEventBuffer } from "better-sse";
 import { secondsToMilliseconds } from "date-fns/secondsToMilliseconds";
 import type { Logger } from "pino";
 
-import { type Change, subscribeToChanges } from "./channel";
+import { subscribeToChannel } from "../lib/postgresChannel";
+import { type Change, CHANGE_CHANNEL_NAME } from "./channel";
 
 const STREAM_HEADERS = {
   "Content-Type": "text/event-stream",
@@ -39,14 +40,11 @@ export const createEventHub = async (options: { databaseUrl: string; logger: Log
 
   const listUserIds = () => [...streamsByUserId.keys()];
 
-  const unsubscribe = await subscribeToChanges({
+  const unsubscribe = await subscribeToChannel({
     ...options,
-    onChange: forwardChange,
-    onReconnect: () =>
-      forwardChange({
-        userIds: listUserIds(),
-        topics: changeEventSchema.shape.topics.element.options,
-      }),
+    channelName: CHANGE_CHANNEL_NAME,
+    onMessage: forwardChange,
+    onReconnect: () => forwardChange({ userIds: listUserIds(), topics: ALL_CHANGE_TOPICS }),
   });
 
   const keepAliveTimer = setInterval(() => {

@@ -1,11 +1,13 @@
-import { randomUUID } from "node:crypto";
-
 import { openEventStream } from "@bothways/test/server/eventStream";
 import { waitForDueJobs } from "@bothways/test/server/jobs";
 import {
   createActiveGoal,
   createCheckIn,
   createPairedCouple,
+  leaveCouple,
+  sendMessage,
+  startLiveSession,
+  updateGoal,
   wrapGift,
 } from "@bothways/test/server/scenarios";
 import { startTestServer } from "@bothways/test/server/testServer";
@@ -28,19 +30,11 @@ const openReplicaStream = async (user) => {
   return openEventStream(replica, user);
 };
 
-const sendNudge = (sender, recipient) =>
-  sender.callRoute("sendMessage", {
-    body: { id: randomUUID(), toId: recipient.id, kind: "nudge", text: "One chapter?" },
-  });
-
 test.each([
   ["checkIns", () => createCheckIn(alex, goal)],
   ["gifts", () => wrapGift(alex)],
-  ["goals", () => alex.callRoute("updateGoal", { params: goal, body: { title: "Write" } })],
-  [
-    "liveSessions",
-    () => alex.callRoute("startLiveSession", { body: { id: randomUUID(), goalId: goal.id } }),
-  ],
+  ["goals", () => updateGoal(alex, goal, { title: "Write" })],
+  ["liveSessions", () => startLiveSession(alex, goal)],
   ["couple", () => alex.callRoute("updateMe", { body: { displayName: "Alexis" } })],
 ])(
   "a change to %s on one server reaches the partner's stream on another",
@@ -56,7 +50,7 @@ test.each([
 test("every stream of both partners gets an event that names only the topic", async () => {
   const streams = await Promise.all([alex, sam, sam].map(openReplicaStream));
 
-  await sendNudge(alex, sam);
+  await sendMessage(alex, sam, { text: "One chapter?" });
 
   for (const stream of streams) {
     expect(await stream.readEvent()).toEqual({ name: "change", data: { topics: ["messages"] } });
@@ -69,7 +63,7 @@ test("another couple's stream gets nothing", async () => {
 
   await createCheckIn(alex, goal);
   await waitForDueJobs(server.context);
-  await sendNudge(others.alex, others.sam);
+  await sendMessage(others.alex, others.sam);
 
   expect((await stream.readEvent()).data.topics).toEqual(["messages"]);
 });
@@ -78,7 +72,7 @@ test("the partner who stays is told of a split", async () => {
   const members = await createPairedCouple(server);
   const stream = await openReplicaStream(members.sam);
 
-  await members.alex.callRoute("leaveCouple", { body: { coupleId: members.couple.id } });
+  await leaveCouple(members.alex);
 
   expect((await stream.readEvent()).data.topics).toContain("couple");
 });

@@ -9,8 +9,11 @@ import { waitForDueJobs } from "@bothways/test/server/jobs";
 import {
   createActiveGoal,
   createCheckIn,
+  createCoupleWithGoal,
   createGoal,
   createPairedCouple,
+  deleteCheckIn,
+  setTimezone,
   signInUser,
   wrapGift,
 } from "@bothways/test/server/scenarios";
@@ -27,13 +30,8 @@ afterEach(() => vi.restoreAllMocks());
 const { storage } = server.context;
 const TEXT_FILE_NAMES = ["index.html", "check-ins.csv", "data.json"];
 
-const createCoupleWithGoal = async (options?) => {
-  const { alex, sam } = await createPairedCouple(server, options);
-  return { alex, sam, goal: await createActiveGoal(alex, sam) };
-};
-
 test("the archive holds both partners' records, which point at their images in it", async () => {
-  const { alex, sam, goal } = await createCoupleWithGoal();
+  const { alex, sam, goal } = await createCoupleWithGoal(server);
   const checkIn = await createPhotoCheckIn(alex, goal);
   const picture = await sendPicture(sam, alex, await createImage().png().toBuffer());
   const photoPath = `images/${checkIn.photoKey}.jpeg`;
@@ -53,7 +51,7 @@ test("the archive holds both partners' records, which point at their images in i
 });
 
 test("the summary counts what the archive holds", async () => {
-  const { alex, sam, goal } = await createCoupleWithGoal();
+  const { alex, sam, goal } = await createCoupleWithGoal(server);
   await createPhotoCheckIn(alex, goal);
   await sendPicture(sam, alex);
   await uploadImage(alex);
@@ -66,7 +64,8 @@ test("the summary counts what the archive holds", async () => {
 });
 
 test("the CSV has a byte order mark, CRLF records, quoted text and local times", async () => {
-  const { alex, goal } = await createCoupleWithGoal({ timezone: "Pacific/Auckland" });
+  const { alex, goal } = await createCoupleWithGoal(server);
+  await setTimezone(alex, "Pacific/Auckland");
   await createCheckIn(alex, goal, { note: 'Read "Émile",\nslowly 📚' });
 
   expect((await downloadExport(server, alex)).csv.split("\r\n")).toEqual([
@@ -77,7 +76,7 @@ test("the CSV has a byte order mark, CRLF records, quoted text and local times",
 });
 
 test("a note that looks like a formula stays text in the CSV", async () => {
-  const { alex, goal } = await createCoupleWithGoal();
+  const { alex, goal } = await createCoupleWithGoal(server);
   const notes = ["=1+1", "+1", "-1", "@SUM(A1)"];
   for (const note of notes) await createCheckIn(alex, goal, { note });
 
@@ -116,8 +115,8 @@ test("a gift is in its giver's export at once, and in its receiver's only once i
 
 test("the export works in a lapse", async () => {
   const membershipExpiresAt = new Date("2027-01-14T00:00:00Z");
-  const { alex, sam, goal } = await createCoupleWithGoal({ membershipExpiresAt });
-  await createPhotoCheckIn(alex, goal);
+  const { alex, sam } = await createPairedCouple(server, { membershipExpiresAt });
+  await createPhotoCheckIn(alex, await createActiveGoal(alex, sam));
   await server.setTime(membershipExpiresAt);
 
   expect((await downloadExport(server, sam)).imagePaths).toHaveLength(1);
@@ -133,12 +132,12 @@ test("a user with no couple gets a zip under a fixed file name", async () => {
 });
 
 test("an image deleted during the export is left out, and the rest arrives", async () => {
-  const { alex, sam, goal } = await createCoupleWithGoal();
+  const { alex, sam, goal } = await createCoupleWithGoal(server);
   const checkIn = await createPhotoCheckIn(alex, goal);
   const picture = await sendPicture(alex, sam);
   const getBytes = storage.getBytes.bind(storage);
   vi.spyOn(storage, "getBytes").mockImplementationOnce(async (path) => {
-    await alex.callRoute("deleteCheckIn", { params: checkIn });
+    await deleteCheckIn(alex, checkIn);
     await waitForDueJobs(server.context);
     return getBytes(path);
   });
@@ -149,7 +148,7 @@ test("an image deleted during the export is left out, and the rest arrives", asy
 });
 
 test("a storage failure aborts the download, so no incomplete archive looks complete", async () => {
-  const { alex, goal } = await createCoupleWithGoal();
+  const { alex, goal } = await createCoupleWithGoal(server);
   await createPhotoCheckIn(alex, goal);
   vi.spyOn(storage, "getBytes").mockRejectedValue(new Error("down"));
 

@@ -31,28 +31,31 @@ export const requireOwnGoal = async (transaction: CoupleTransaction, id: string)
   return goal;
 };
 
-// Views are built after the transaction, whose final settlement may activate the goal.
+// The view is built after the transaction, whose final settlement may activate the goal.
+const runGoalTransaction = async (
+  context: UserContext,
+  write: (transaction: CoupleTransaction) => GoalWithWeeks | Promise<GoalWithWeeks>,
+) => toGoalView(await runCoupleTransaction(context, write));
+
 const changeOwnGoal = (
   context: UserContext,
   id: string,
   change: (goal: GoalWithWeeks, transaction: CoupleTransaction) => void,
 ) =>
-  runCoupleTransaction(context, async (transaction) => {
+  runGoalTransaction(context, async (transaction) => {
     const goal = await requireOwnGoal(transaction, id);
     change(goal, transaction);
     return goal;
-  }).then(toGoalView);
+  });
 
 export const createGoal = (context: UserContext, input: RouteBody<"createGoal">) =>
-  runCoupleTransaction(context, ({ update, user }) => createDraft(update, user, input)).then(
-    toGoalView,
-  );
+  runGoalTransaction(context, ({ update, user }) => createDraft(update, user, input));
 
 export const joinGoal = (context: UserContext, { params, body }: RouteInput<"joinGoal">) =>
-  runCoupleTransaction(context, async (transaction) => {
+  runGoalTransaction(context, async (transaction) => {
     const source = await requireVisibleGoal(transaction, params.id);
     return createJoinedDraft(transaction.update, transaction.user, { source, input: body });
-  }).then(toGoalView);
+  });
 
 export const updateGoal = (context: UserContext, { params, body }: RouteInput<"updateGoal">) =>
   changeOwnGoal(context, params.id, (goal, { update, user }) =>

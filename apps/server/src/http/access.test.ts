@@ -9,6 +9,7 @@ import {
 import {
   buyMembership,
   createPairedCouple,
+  leaveCouple,
   pairUsers,
   signInUser,
 } from "@bothways/test/server/scenarios";
@@ -31,14 +32,14 @@ const ROLES = {
   stranger: async () => (await createPairedCouple(server)).alex,
   owner: ({ alex }) => alex,
   partner: ({ sam }) => sam,
-  formerPartner: async ({ sam, couple }) => {
-    await sam.callRoute("leaveCouple", { body: { coupleId: couple.id } });
+  formerPartner: async ({ sam }) => {
+    await leaveCouple(sam);
     await sam.callRoute("createCouple");
     await buyMembership(sam);
     return sam;
   },
-  newPartner: async ({ alex, couple }) => {
-    await alex.callRoute("leaveCouple", { body: { coupleId: couple.id } });
+  newPartner: async ({ alex }) => {
+    await leaveCouple(alex);
     const kim = await signInUser(server);
     await pairUsers(alex, kim);
     return kim;

@@ -4,12 +4,14 @@ import { createApiClient, createUploadForm } from "@bothways/test/server/apiClie
 import { createImage } from "@bothways/test/server/images";
 import {
   createCheckIn,
+  createEmailAddress,
   createGoal,
   createPairedCouple,
   signInUser,
   wrapGift,
 } from "@bothways/test/server/scenarios";
 import { startTestServer } from "@bothways/test/server/testServer";
+import { getLinkToken } from "@bothways/test/standIns/mailbox";
 import { afterAll, describe, expect, test } from "vitest";
 
 const server = await startTestServer({
@@ -20,7 +22,6 @@ afterAll(server.close);
 
 const { rateLimits } = server.context;
 const anonymous = createApiClient(server.url);
-const createAddress = () => `${randomUUID()}@example.com`;
 const createProxyHeaders = (ip) => ({ "X-Forwarded-For": ip });
 
 /** Sends a request `count` times, alternating between the two servers, and returns the statuses. */
@@ -41,13 +42,13 @@ const requestMail = (email, headers?) =>
 
 describe("sign-in mails", () => {
   test("are limited to 5 for an address, across servers", async () => {
-    const request = { name: "requestSignInEmail", count: 6, body: { email: createAddress() } };
+    const request = { name: "requestSignInEmail", count: 6, body: { email: createEmailAddress() } };
 
     expect(await repeatRequest(request)).toEqual([202, 202, 202, 202, 202, 429]);
   });
 
   test("past the limit get a reply that names it and says when to retry", async () => {
-    const email = createAddress();
+    const email = createEmailAddress();
     await consumePoints(rateLimits.signInMailsPerAddress, email, 5);
 
     const { body, headers } = await requestMail(email);
@@ -61,12 +62,15 @@ describe("sign-in mails", () => {
     ["an IPv6 /64 prefix", "2001:db8:0:1::1", "2001:db8:0:1:ffff::2", "2001:db8:0:2::1"],
   ])("are limited to 300 for %s, across servers", async (_name, ip, equivalentIp, otherIp) => {
     await consumePoints(rateLimits.signInsPerIp, ip, 299);
-    const request = { body: { email: createAddress() }, headers: createProxyHeaders(equivalentIp) };
+    const request = {
+      body: { email: createEmailAddress() },
+      headers: createProxyHeaders(equivalentIp),
+    };
 
     expect(await repeatRequest({ name: "requestSignInEmail", count: 2, ...request })).toEqual([
       202, 429,
     ]);
-    expect((await requestMail(createAddress(), createProxyHeaders(otherIp))).status).toBe(202);
+    expect((await requestMail(createEmailAddress(), createProxyHeaders(otherIp))).status).toBe(202);
   });
 });
 
@@ -77,7 +81,7 @@ describe("wrong sign-in codes", () => {
     const [{ link, code }] = server.mailbox.listMails(email);
     const body = { email, code: code === "000000" ? "111111" : "000000" };
     await repeatRequest({ name: "verifySignIn", count: wrongCount, body });
-    return { link: { token: new URL(link).searchParams.get("token") }, code: { email, code } };
+    return { link: { token: getLinkToken(link) }, code: { email, code } };
   };
   const getStatus = async (body) => (await anonymous.sendRequest("verifySignIn", { body })).status;
 
@@ -85,13 +89,13 @@ describe("wrong sign-in codes", () => {
     [4, 200],
     [5, 401],
   ])("%i for one mail make the right code get %i", async (wrongCount, expectedStatus) => {
-    const mail = await enterWrongCodes(createAddress(), wrongCount);
+    const mail = await enterWrongCodes(createEmailAddress(), wrongCount);
 
     expect(await getStatus(mail.code)).toBe(expectedStatus);
   });
 
   test("10 for an address leave only its link working", async () => {
-    const email = createAddress();
+    const email = createEmailAddress();
     await enterWrongCodes(email, 5);
     await enterWrongCodes(email, 5);
 
@@ -102,7 +106,7 @@ describe("wrong sign-in codes", () => {
   });
 
   test("do not include right ones", async () => {
-    const email = createAddress();
+    const email = createEmailAddress();
     await consumePoints(rateLimits.wrongSignInCodesPerAddress, email, 9);
 
     expect(await getStatus((await enterWrongCodes(email, 0)).code)).toBe(200);

@@ -3,6 +3,7 @@ import { waitForDueJobs } from "@bothways/test/server/jobs";
 import { createSampleRecords, SAMPLE_TEXT } from "@bothways/test/server/sampleRequests";
 import { createPairedCouple } from "@bothways/test/server/scenarios";
 import { startTestServer } from "@bothways/test/server/testServer";
+import { getLinkToken } from "@bothways/test/standIns/mailbox";
 import { afterAll, expect, test, vi } from "vitest";
 
 import { createLogger } from "../lib/logger";
@@ -54,7 +55,7 @@ test.each([
 
 test.each([
   ["session token", alex.token],
-  ["link token", new URL(mail.link).searchParams.get("token")],
+  ["link token", getLinkToken(mail.link)],
   ["push token", sam.pushToken],
   ["sign-in code", `"${mail.code}`],
   ["invite code", couple.inviteCode],

@@ -2,7 +2,7 @@ import { millisecondsInHour } from "date-fns/constants";
 
 import type { ServerContext } from "../context";
 import { settleDueCouples } from "../couples/settlement";
-import { sweepUnattachedMedia } from "../media/attachments";
+import { deleteUnattachedMedia } from "../media/attachments";
 import { releaseHeldNotices } from "../notices/heldNotices";
 import { unlockAbandonedJobs } from "./jobTimeout";
 import { purgeExpiredRows } from "./purgeExpiredRows";
@@ -41,7 +41,7 @@ const scheduleTask = (
 const runDueWork = async (context: ServerContext) => {
   await settleDueCouples(context);
   await releaseHeldNotices(context);
-  await sweepUnattachedMedia(context);
+  await deleteUnattachedMedia(context);
 };
 
 /** Starts the job workers and the timers. Any number of processes may run them at once. */

@@ -3,6 +3,7 @@ import {
   createActiveGoal,
   createCheckIn,
   createPairedCouple,
+  deleteCheckIn,
 } from "@bothways/test/server/scenarios";
 import { listMediaFiles } from "@bothways/test/server/storedData";
 import { DEFAULT_TEST_TIME, startTestServer } from "@bothways/test/server/testServer";
@@ -51,7 +52,7 @@ describe("a media key", () => {
 test.each([
   ["replacing it", async (checkIn) => setPhoto(checkIn, await uploadImage(alex))],
   ["removing it", (checkIn) => setPhoto(checkIn, null)],
-  ["deleting its check-in", ({ id }) => alex.callRoute("deleteCheckIn", { params: { id } })],
+  ["deleting its check-in", (checkIn) => deleteCheckIn(alex, checkIn)],
 ])("a photo is erased by %s", async (_name, changeCheckIn) => {
   const checkIn = await createPhotoCheckIn(alex, goal);
 

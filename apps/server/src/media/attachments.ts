@@ -56,7 +56,7 @@ export const replaceAttachment = async (
   await manager.update(MediaEntity, { key }, { attachedType: type, attachedId: id });
 };
 
-export const sweepUnattachedMedia = ({ clock, database }: ServerContext) =>
+export const deleteUnattachedMedia = ({ clock, database }: ServerContext) =>
   database.transaction((manager) =>
     deleteMedia(manager, {
       attachedId: IsNull(),

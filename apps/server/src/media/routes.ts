@@ -1,6 +1,7 @@
 import type { RouteHandlers } from "../http/handlers";
+import { readSignedMedia } from "./queries";
 import { readUpload } from "./readUpload";
-import { readSignedMedia, storeUpload } from "./service";
+import { storeUpload } from "./service";
 
 export const mediaHandlers = {
   uploadMedia: async (context, exchange) => {

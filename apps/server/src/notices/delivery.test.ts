@@ -1,10 +1,11 @@
-import { randomUUID } from "node:crypto";
-
 import { retryFailedJobs, waitForDueJobs } from "@bothways/test/server/jobs";
 import {
   createActiveGoal,
   createCheckIn,
   createPairedCouple,
+  deleteCheckIn,
+  leaveCouple,
+  sendMessage,
   signInUser,
 } from "@bothways/test/server/scenarios";
 import { startTestServer } from "@bothways/test/server/testServer";
@@ -16,9 +17,9 @@ const server = await startTestServer({ logger: createLogger("silent") });
 afterAll(server.close);
 const sendNotice = vi.spyOn(server.context.pushSender, "sendNotice");
 
-let alex, sam, couple, goal;
+let alex, sam, goal;
 beforeEach(async () => {
-  ({ alex, sam, couple } = await createPairedCouple(server));
+  ({ alex, sam } = await createPairedCouple(server));
   goal = await createActiveGoal(alex, sam);
   sendNotice.mockReset();
   await retryFailedJobs(server.context);
@@ -72,8 +73,8 @@ describe("while the push service is down", () => {
   });
 
   test.each([
-    ["the couple splits", () => alex.callRoute("leaveCouple", { body: { coupleId: couple.id } })],
-    ["the check-in is deleted", () => alex.callRoute("deleteCheckIn", { params: checkIn })],
+    ["the couple splits", () => leaveCouple(alex)],
+    ["the check-in is deleted", () => deleteCheckIn(alex, checkIn)],
     ["the recipient turns notices off", () => updateProfile(sam, { notificationsEnabled: false })],
     ["the recipient signs out", () => sam.callRoute("signOut")],
   ])("the notice is dropped if %s", async (_name, action) => {
@@ -88,7 +89,7 @@ test("a kind that is switched off is not sent, and others are", async () => {
   await updateProfile(sam, { mutedNoticeKinds: ["checkIn"] });
 
   await createCheckIn(alex, goal);
-  await alex.callRoute("sendMessage", { body: { id: randomUUID(), toId: sam.id, kind: "cheer" } });
+  await sendMessage(alex, sam, { kind: "cheer" });
 
   expect(await server.listNotices(sam.pushToken)).toMatchObject([{ kind: "cheer" }]);
 });

@@ -6,6 +6,7 @@ import {
   createCheckIn,
   createGoal,
   createPairedCouple,
+  startLiveSession,
   wrapGift,
 } from "@bothways/test/server/scenarios";
 import { DEFAULT_TEST_TIME, startTestServer } from "@bothways/test/server/testServer";
@@ -72,10 +73,10 @@ test("the longest name, title and note fit a 4 KB push payload, with no emoji sp
 
 test("starting a live session twice gives one notice", async () => {
   const { alex, sam } = await createPairedCouple(server);
-  const { id: goalId } = await createActiveGoal(alex, sam);
+  const goal = await createActiveGoal(alex, sam);
 
-  await alex.callRoute("startLiveSession", { body: { id: randomUUID(), goalId } });
-  await alex.callRoute("startLiveSession", { body: { id: randomUUID(), goalId } });
+  await startLiveSession(alex, goal);
+  await startLiveSession(alex, goal);
 
   expect(await server.listNotices(sam.pushToken)).toEqual([
     {

@@ -1,10 +1,12 @@
-import { randomUUID } from "node:crypto";
-
 import {
   createActiveGoal,
   createCheckIn,
   createGoal,
   createPairedCouple,
+  leaveCouple,
+  openGift,
+  sendMessage,
+  startLiveSession,
   wrapGift,
 } from "@bothways/test/server/scenarios";
 import { startTestServer } from "@bothways/test/server/testServer";
@@ -29,9 +31,6 @@ const createQuietCouple = async ({
   return members;
 };
 
-const sendMessage = ({ alex, sam }, kind = "nudge") =>
-  alex.callRoute("sendMessage", { body: { id: randomUUID(), toId: sam.id, kind } });
-
 const listNoticesAt = async ({ sam }, time) => {
   await server.setTime(time);
   return server.listNotices(sam.pushToken);
@@ -40,7 +39,7 @@ const listNoticesAt = async ({ sam }, time) => {
 test("outside quiet hours in the recipient's zone, a notice is sent at once", async () => {
   const members = await createQuietCouple({ timezone: "America/Los_Angeles" });
 
-  await sendMessage(members);
+  await sendMessage(members.alex, members.sam);
 
   expect(await server.listNotices(members.sam.pushToken)).toHaveLength(1);
 });
@@ -52,7 +51,7 @@ test.each([
 ])("on %s a held notice arrives once, at 07:00 local time", async (_name, time, expectedTime) => {
   const members = await createQuietCouple({ time, timezone: "America/New_York" });
 
-  await sendMessage(members);
+  await sendMessage(members.alex, members.sam);
 
   expect(await listNoticesAt(members, subMinutes(expectedTime, 1))).toEqual([]);
   expect(await listNoticesAt(members, expectedTime)).toMatchObject([{ kind: "nudge" }]);
@@ -60,7 +59,8 @@ test.each([
 
 test("several held notices arrive as one", async () => {
   const members = await createQuietCouple();
-  for (const kind of ["nudge", "nudge", "cheer"]) await sendMessage(members, kind);
+  for (const kind of ["nudge", "nudge", "cheer"])
+    await sendMessage(members.alex, members.sam, { kind });
 
   const notices = await listNoticesAt(members, "2027-01-14T07:00:00Z");
 
@@ -75,7 +75,7 @@ test("a held notice of a live session that began an hour ago is dropped", async 
   const members = await createQuietCouple({ time: "2027-01-14T06:00:00Z" });
   const goal = await createActiveGoal(members.alex, members.sam);
 
-  await members.alex.callRoute("startLiveSession", { body: { id: randomUUID(), goalId: goal.id } });
+  await startLiveSession(members.alex, goal);
 
   expect(await listNoticesAt(members, "2027-01-14T07:00:00Z")).toEqual([]);
 });
@@ -89,7 +89,7 @@ test("a held notice of a gift that has since been opened is dropped", async () =
   );
   await server.setTime("2027-01-18T00:00:00Z");
 
-  await members.sam.callRoute("openGift", { params: gift });
+  await openGift(members.sam, gift);
 
   expect(await listNoticesAt(members, "2027-01-18T07:00:00Z")).toMatchObject([
     { kind: "recapReady" },
@@ -98,10 +98,10 @@ test("a held notice of a gift that has since been opened is dropped", async () =
 
 test("a held notice from a partner who has since left is dropped", async () => {
   const members = await createQuietCouple();
-  await sendMessage(members);
+  await sendMessage(members.alex, members.sam);
   await server.setTime("2027-01-14T00:00:00Z");
 
-  await members.alex.callRoute("leaveCouple", { body: { coupleId: members.couple.id } });
+  await leaveCouple(members.alex);
 
   expect(await listNoticesAt(members, "2027-01-14T07:00:00Z")).toEqual([]);
 });
@@ -111,7 +111,7 @@ test.each([
   ["turning quiet hours off", { quietHours: null }],
 ])("%s releases what was held", async (_name, body) => {
   const members = await createQuietCouple();
-  await sendMessage(members);
+  await sendMessage(members.alex, members.sam);
   await server.setTime("2027-01-14T00:00:00Z");
 
   await members.sam.callRoute("updateMe", { body });
@@ -121,7 +121,7 @@ test.each([
 
 test("moving west holds a notice until 07:00 in the new zone", async () => {
   const members = await createQuietCouple();
-  await sendMessage(members);
+  await sendMessage(members.alex, members.sam);
   await server.setTime("2027-01-14T04:00:00Z");
 
   await members.sam.callRoute("updateMe", { body: { timezone: "America/New_York" } });

@@ -2,6 +2,7 @@ import {
   createActiveGoal,
   createCheckIn,
   createPairedCouple,
+  markRestWeek,
 } from "@bothways/test/server/scenarios";
 import { DEFAULT_TEST_TIME, startTestServer } from "@bothways/test/server/testServer";
 import { subMinutes } from "date-fns/subMinutes";
@@ -79,14 +80,7 @@ test.each([
         [1, 2, 3].map(() => createCheckIn(user, user.goal, { at: "2027-01-12T20:00:00Z" })),
       ),
   ],
-  [
-    "it is a rest week",
-    (user) =>
-      user.callRoute("updateWeek", {
-        params: { id: user.goal.id, weekIndex: 0 },
-        body: { isRest: true },
-      }),
-  ],
+  ["it is a rest week", (user) => markRestWeek(user, user.goal, 0)],
 ])("there is no reminder when %s", async (_name, action) => {
   const user = await createRemindedUser();
 

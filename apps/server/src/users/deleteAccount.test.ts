@@ -1,5 +1,3 @@
-import { randomUUID } from "node:crypto";
-
 import { createApiClient } from "@bothways/test/server/apiClient";
 import { downloadExport } from "@bothways/test/server/exportArchive";
 import { createPhotoCheckIn, sendPicture, uploadImage } from "@bothways/test/server/images";
@@ -8,6 +6,8 @@ import { createSampleRecords } from "@bothways/test/server/sampleRequests";
 import {
   createGoal,
   createPairedCouple,
+  joinGoal,
+  sendMessage,
   signInUser,
   wrapGift,
 } from "@bothways/test/server/scenarios";
@@ -32,13 +32,8 @@ describe("after Alex deletes their account", async () => {
     goal: samGoal,
     checkIn: await createPhotoCheckIn(sam, samGoal),
     picture: await sendPicture(sam, alex),
-    joinedGoal: await sam.callRoute("joinGoal", {
-      params: alexRecords.goal,
-      body: { id: randomUUID(), weeklyTarget: 1 },
-    }),
-    cheer: await sam.callRoute("sendMessage", {
-      body: { id: randomUUID(), toId: alex.id, kind: "cheer", checkInId: alexRecords.checkIn.id },
-    }),
+    joinedGoal: await joinGoal(sam, alexRecords.goal),
+    cheer: await sendMessage(sam, alex, { kind: "cheer", checkInId: alexRecords.checkIn.id }),
     gift: await wrapGift(sam),
   };
   const alexMediaKeys = [alexRecords.checkIn.photoKey, await uploadImage(alex)];

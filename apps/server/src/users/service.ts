@@ -7,10 +7,10 @@ import {
   UserEntity,
 } from "@bothways/db/entities/accounts";
 
-import { endEventStreams } from "../auth/sessions";
 import type { UserContext } from "../context";
 import { leaveCouple } from "../couples/service";
 import { lockUnpairedUser, runUserTransaction } from "../couples/transaction";
+import { endEventStreams } from "../events/endEventStreams";
 import { createJob, queueJobs } from "../jobs/queue";
 import { deleteMedia } from "../media/attachments";
 import { reevaluateHeldNotices } from "../notices/heldNotices";
