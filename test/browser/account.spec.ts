@@ -70,11 +70,11 @@ test("after a split, the giver can still read a gift that was never opened", asy
   server,
   openPhone,
 }) => {
-  const { alex, sam } = await createCoupleWithGoal(server);
+  const { alex, sam } = await createCoupleWithHistory(server);
   await leaveCouple(alex);
   const page = await openPhone({ user: sam });
 
-  await tapButton(page, "Recaps");
+  await openTab(page, "Recaps");
   await tapButton(page, "Our story");
 
   await expect(getButton(page, /Never opened/)).toContainText("Dinner is on me");

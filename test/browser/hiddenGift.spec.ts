@@ -45,7 +45,7 @@ for (const type of ["note", "photo", "drawing"] as const) {
     await visitGiftScreens(page);
 
     const traffic = await stopRecording();
-    expect(traffic).toContain("event: change");
+    expect(traffic).toMatch(/^event: ?change$/m);
     for (const receivedText of [traffic, await readStorage(page)]) {
       expect(receivedText).toContain('"type":"wrapped"');
       expect(receivedText).not.toContain(`"type":"${type}"`);
