@@ -1,9 +1,10 @@
 import { once } from "node:events";
 import { createServer, type IncomingMessage } from "node:http";
-import type { AddressInfo } from "node:net";
 import { buffer } from "node:stream/consumers";
 
 import { type ErrorCode, ERRORS } from "@bothways/core/errors";
+
+import { listenOnLoopback } from "../server/loopback";
 
 type Reply = { status: number; body: string; headers?: Record<string, string> };
 
@@ -82,11 +83,11 @@ export const startNetwork = async (serverUrl: string) => {
     const reply = await handleRequest(request).catch(() => null);
     if (reply) response.writeHead(reply.status, reply.headers).end(reply.body);
     else response.destroy();
-  }).listen(0, "127.0.0.1");
-  await once(proxy, "listening");
+  });
+  const { url } = await listenOnLoopback(proxy);
 
   return {
-    url: `http://127.0.0.1:${(proxy.address() as AddressInfo).port}`,
+    url,
     listWrites: () => requestNames.filter((name) => !name.startsWith("GET")),
     /** Applies `faults`, one each, to the next requests called `name`. */
     injectFaults: (name: string, ...faults: Fault[]) => void scriptedFaults.set(name, faults),
