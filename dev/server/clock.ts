@@ -3,7 +3,9 @@ import type { ServerContext } from "@bothways/server/context";
 type Database = ServerContext["database"];
 
 // A schema of its own keeps the table apart from the application's entities and migrations.
+// The lock is needed because IF NOT EXISTS fails when two transactions create the object at once.
 export const CREATE_CLOCK_TABLE_SQL = `
+  SELECT pg_advisory_xact_lock(hashtext('development.clock'));
   CREATE SCHEMA IF NOT EXISTS development;
   CREATE TABLE IF NOT EXISTS development.clock AS SELECT 0::bigint AS offset_ms`;
 

@@ -1,5 +1,5 @@
 import { migrateDatabase } from "@bothways/db/dataSource";
-import { runQuery, runWithConnection } from "@bothways/test/server/database";
+import { runQuery } from "@bothways/test/server/database";
 import { escapeIdentifier } from "pg";
 
 import { SetupError } from "../lib/command";
@@ -9,9 +9,6 @@ import { findDatabaseRemedy } from "./databaseRemedies";
 const UNKNOWN_DATABASE_CODE = "3D000";
 // duplicate_database, or unique_violation when two CREATE DATABASE statements overlap.
 const DUPLICATE_DATABASE_CODE = /^(42P04|23505)$/;
-
-// Held until its connection closes, so that servers which start together migrate one at a time.
-const LOCK_MIGRATIONS_SQL = "SELECT pg_advisory_lock(hashtext('development migrations'))";
 
 const createDatabase = async (databaseUrl: string) => {
   const url = new URL(databaseUrl);
@@ -30,11 +27,8 @@ export const prepareDatabase = async (databaseUrl: string) => {
       if (error.code !== UNKNOWN_DATABASE_CODE) throw error;
       return createDatabase(databaseUrl);
     });
-    await runWithConnection(databaseUrl, async (client) => {
-      await client.query(LOCK_MIGRATIONS_SQL);
-      await migrateDatabase(databaseUrl);
-      await client.query(CREATE_CLOCK_TABLE_SQL);
-    });
+    await migrateDatabase(databaseUrl);
+    await runQuery(databaseUrl, CREATE_CLOCK_TABLE_SQL);
   } catch (error) {
     const remedy = error instanceof Error && findDatabaseRemedy(error, databaseUrl);
     throw remedy ? new SetupError(remedy) : error;

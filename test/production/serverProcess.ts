@@ -9,7 +9,7 @@ import { setTimeout as delay } from "node:timers/promises";
 import { listenOnLoopback } from "../server/loopback";
 
 export const PROJECT_ROOT = join(import.meta.dirname, "../..");
-export const SERVER_BUILD_DIRECTORY = join(PROJECT_ROOT, "apps/server/dist");
+const SERVER_BUILD_DIRECTORY = join(PROJECT_ROOT, "apps/server/dist");
 
 const POLL_INTERVAL_MS = 25;
 

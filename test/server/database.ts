@@ -14,22 +14,16 @@ export const getDatabaseUrl = (databaseName?: string) => {
   return url.href;
 };
 
-/** Runs `action` on a new connection to `connectionString`, and then closes it. */
-export const runWithConnection = async <Result>(
-  connectionString: string,
-  action: (client: Client) => Promise<Result>,
-) => {
+/** Runs `sql` on a new connection to `connectionString`, and then closes it. */
+export const runQuery = async (connectionString: string, sql: string) => {
   const client = new Client({ connectionString, connectionTimeoutMillis: CONNECT_TIMEOUT_MS });
   try {
     await client.connect();
-    return await action(client);
+    return await client.query(sql);
   } finally {
     await client.end();
   }
 };
-
-export const runQuery = (connectionString: string, sql: string) =>
-  runWithConnection(connectionString, (client) => client.query(sql));
 
 export const runAdminQuery = (sql: string) => runQuery(getDatabaseUrl("postgres"), sql);
 

@@ -10,7 +10,7 @@ import type { RateLimits } from "./lib/rateLimits";
 import type { PurchaseVerifier } from "./membership/purchaseVerifier";
 import type { PushSender } from "./notices/pushSender";
 
-export type Clock = { now: () => Date };
+type Clock = { now: () => Date };
 
 export type ServerSettings = {
   databaseUrl: string;

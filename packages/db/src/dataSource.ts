@@ -24,6 +24,9 @@ import { CreateSchema } from "./migrations/1799400000000-createSchema";
 // name is known. Without CYCLE, every write would fail once 2^31 values had been drawn.
 const CYCLE_TASK_IDS_SQL = "ALTER TABLE graphile_worker._private_tasks ALTER COLUMN id SET CYCLE";
 
+// Held until its connection closes, so that processes which start together migrate one at a time.
+const LOCK_MIGRATIONS_SQL = "SELECT pg_advisory_lock(hashtext('bothways migrations'))";
+
 type DataSourceSettings = { url: string; poolSize?: number; connectionOptions?: ClientConfig };
 
 export const createDataSource = ({ url, poolSize, connectionOptions }: DataSourceSettings) =>
@@ -60,6 +63,7 @@ export const createDataSource = ({ url, poolSize, connectionOptions }: DataSourc
 export const migrateDatabase = async (url: string) => {
   const dataSource = await createDataSource({ url }).initialize();
   try {
+    await dataSource.createQueryRunner().query(LOCK_MIGRATIONS_SQL);
     await dataSource.runMigrations();
     await runJobQueueMigrations({ connectionString: url });
     await dataSource.query(CYCLE_TASK_IDS_SQL);

@@ -51,7 +51,8 @@ export const findVisibleRecords = async <
   return (await Promise.all(queries))
     .flat()
     .toSorted(
-      (left, right) => +right[timeColumn] - +left[timeColumn] || (left.id < right.id ? 1 : -1),
+      (left, right) =>
+        right[timeColumn].getTime() - left[timeColumn].getTime() || (left.id < right.id ? 1 : -1),
     )
     .slice(0, limit);
 };

@@ -1,4 +1,4 @@
-export type VerifiedPurchase = {
+type VerifiedPurchase = {
   /** The store's transaction id. A renewal must have a new one: a known id never changes its expiry. */
   purchaseId: string;
   expiresAt: Date;

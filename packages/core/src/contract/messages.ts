@@ -25,7 +25,7 @@ export const messageKindSchema = z.enum([
 ]);
 export type MessageKind = z.infer<typeof messageKindSchema>;
 
-export const isHintKind = (kind: MessageKind) => kind === "hintRequest" || kind === "hintAnswer";
+const isHintKind = (kind: MessageKind) => kind === "hintRequest" || kind === "hintAnswer";
 
 export const messageSchema = z.object({
   id: idSchema,
