@@ -67,6 +67,21 @@ test("deleting the account clears the phone even if the reply is lost", async ()
   await waitUntil(() => expect(dumpDisk(phone)).not.toContain(phone.alex.id));
 });
 
+test("a check-in whose reply arrives after the session has expired still counts at the next start", async () => {
+  const phone = await setUpPhone(server);
+  await waitUntil(() => expect(dumpDisk(phone)).toContain("getHome"));
+  phone.network.disconnect();
+  phone.network.injectFaults("POST /check-ins", (forward) =>
+    forward().finally(() => phone.app.session.expireToken(phone.alex.token)),
+  );
+  await phone.enqueueCheckIn();
+  await drainQueue(phone.app);
+
+  const app = await phone.restartApp(phone.alex);
+
+  expect(app.getWeek().count).toBe(1);
+});
+
 test("after a session expires, the next user gets neither its queue nor its cache", async () => {
   const phone = await setUpPhone(server);
   await waitUntil(() => expect(dumpDisk(phone)).toContain("getHome"));

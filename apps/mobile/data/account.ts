@@ -28,14 +28,17 @@ export const loadAccount = async (services: Services, { userId, token }: Credent
     onReachability: isOnline.setState,
   });
 
-  // A reply or a timer that outlives the session must not write back what sign-out has deleted.
+  // A reply that outlives the session must neither write back what sign-out has deleted, nor remove an
+  // item whose record can no longer be cached.
   let isClosed = false;
+  const getOpenStorage = () => {
+    if (isClosed) throw new Error("The account is closed");
+    return services.storage;
+  };
   const storage: KeyValueStorage = {
     ...services.storage,
-    setItem: async (key, value) => {
-      if (isClosed) throw new Error("The account is closed");
-      await services.storage.setItem(key, value);
-    },
+    setItem: async (key, value) => getOpenStorage().setItem(key, value),
+    removeItem: async (key) => getOpenStorage().removeItem(key),
   };
 
   const persistence = await persistCache(cache.queryClient, { storage, userId });
