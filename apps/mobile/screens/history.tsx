@@ -1,6 +1,5 @@
 import { getPartnerName } from "@bothways/core/text/phrases";
 import { useNavigation } from "@react-navigation/native";
-import { FlashList } from "@shopify/flash-list";
 import { useState } from "react";
 import { View } from "react-native";
 
@@ -11,6 +10,7 @@ import { LapseBanner } from "@/components/membership/lapseBanner";
 import { ConnectionBanner } from "@/components/queue/connectionBanner";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/emptyState";
+import { List } from "@/components/ui/list";
 import { FixedScreen } from "@/components/ui/screen";
 import { SegmentedControl } from "@/components/ui/segmentedControl";
 import { Text } from "@/components/ui/text";
@@ -56,7 +56,7 @@ const CheckInList = ({ userId }: { userId: string | undefined }) => {
     );
   }
   return (
-    <FlashList
+    <List
       data={buildHistoryRows(items)}
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.type}

@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import { FlashList } from "@shopify/flash-list";
 import { View } from "react-native";
 
 import { QueryFallback } from "@/components/error/queryFallback";
@@ -8,6 +7,7 @@ import { ConnectionBanner } from "@/components/queue/connectionBanner";
 import { RecapCard } from "@/components/recaps/recapCard";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/emptyState";
+import { List } from "@/components/ui/list";
 import { FixedScreen } from "@/components/ui/screen";
 import { useApiList } from "@/data/hooks/api";
 
@@ -24,7 +24,7 @@ const RecapList = () => {
     );
   }
   return (
-    <FlashList
+    <List
       data={items}
       keyExtractor={(recap) => recap.weekStart}
       renderItem={({ item }) => <RecapCard recap={item} />}

@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import { FlashList } from "@shopify/flash-list";
 import { useState } from "react";
 import { View } from "react-native";
 
@@ -10,6 +9,7 @@ import type { MessageEntry } from "@/data/queue/overlay";
 import { QueryFallback } from "../error/queryFallback";
 import { Button } from "../ui/button";
 import { EmptyState } from "../ui/emptyState";
+import { List } from "../ui/list";
 import { MessageBubble } from "./messageBubble";
 
 const SCROLL_POSITION = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.3 };
@@ -55,7 +55,7 @@ export const MessageList = ({
 
   const latestHint = items.find((message) => message.giftId);
   return (
-    <FlashList
+    <List
       tabIndex={0}
       data={[...items].reverse()}
       keyExtractor={(message) => message.id}
