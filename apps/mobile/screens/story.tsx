@@ -1,5 +1,5 @@
 import { QueryFallback } from "@/components/error/queryFallback";
-import { OpenedGifts } from "@/components/story/openedGifts";
+import { PastGifts } from "@/components/story/pastGifts";
 import { PastGoals } from "@/components/story/pastGoals";
 import { StoryCalendar } from "@/components/story/storyCalendar";
 import { StoryTotals } from "@/components/story/storyTotals";
@@ -10,13 +10,19 @@ import { useApiQuery } from "@/data/hooks/api";
 const Story = () => {
   const { data: story, error, refetch } = useApiQuery("getStory", {});
   if (!story) return <QueryFallback error={error} refetch={refetch} />;
-  if (story.firstWeekStart === null)
-    return <EmptyState message="Your story begins with your first week." />;
+  if (story.firstWeekStart === null) {
+    return (
+      <>
+        <PastGifts />
+        <EmptyState message="Your story begins with your first week." />
+      </>
+    );
+  }
   return (
     <>
       <StoryTotals story={story} />
       <StoryCalendar firstDate={story.firstWeekStart} />
-      <OpenedGifts />
+      <PastGifts />
       <PastGoals />
     </>
   );

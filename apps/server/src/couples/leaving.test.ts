@@ -138,6 +138,15 @@ describe("when Alex leaves", () => {
     await expectApiError(getGift(sam, samRecords.receivedGift), 404, "notFound");
   });
 
+  test("a withdrawn gift is history for a giver who never had a goal", async () => {
+    const { alex, sam } = await createPairedCouple(server);
+    await wrapGift(sam);
+
+    await leaveCouple(alex);
+
+    expect((await sam.callRoute("getHome")).hasHistory).toBe(true);
+  });
+
   test("a withdrawn gift is listed for its giver alone", async () => {
     const { alex, samRecords } = await createCoupleWithHistory();
 

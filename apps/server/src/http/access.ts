@@ -17,8 +17,7 @@ export const assertAccess = (
   session: { coupleId: string | null; membershipExpiresAt: Date | null },
   now: Date,
 ) => {
-  if (access !== "inCouple" && access !== "member") return;
-  if (session.coupleId === null) throw new ApiError("coupleRequired");
+  if (access === "inCouple" && session.coupleId === null) throw new ApiError("coupleRequired");
   if (access === "member" && !isMembershipActive(session.membershipExpiresAt, now)) {
     throw new ApiError("membershipRequired");
   }

@@ -219,3 +219,13 @@ describe("an operator", () => {
     });
   });
 });
+
+describe("without a couple", () => {
+  test("a write that needs a membership gets 402", async () => {
+    await expectApiError(createGoal(await signInUser(server)), 402, "membershipRequired");
+  });
+
+  test("a purchase is refused until there is a couple to mark it on", async () => {
+    await expectApiError(buyMembership(await signInUser(server)), 409, "coupleRequired");
+  });
+});

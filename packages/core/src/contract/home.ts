@@ -25,7 +25,7 @@ const homeSchema = z.object({
   lastEndedGoal: goalSchema.nullable(),
   partnerLatestCheckIn: checkInSchema.nullable(),
   latestUnreadMessage: messageSchema.nullable(),
-  /** True once the viewer can see a goal, their own or their partner's, that has been active. */
+  /** True once the viewer can see a goal that has been active, or has a past gift of their own giving. */
   hasHistory: z.boolean(),
   /** The subset of `pendingCheckInIds` that the server has stored, read in one snapshot with `goals`. */
   storedCheckInIds: z.array(idSchema),

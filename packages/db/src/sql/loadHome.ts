@@ -26,7 +26,8 @@ const LOAD_HOME_SQL = `
       ORDER BY "sentAt" DESC LIMIT 1) message) AS "latestUnreadMessage",
     EXISTS (SELECT FROM goals
       WHERE "ownerId" IN (me.id, partner.id) AND ("ownerId" = me.id OR "coupleId" = c.id)
-        AND status <> 'draft' AND "abandonReason" IS DISTINCT FROM 'draftDiscarded') AS "hasHistory",
+        AND status <> 'draft' AND "abandonReason" IS DISTINCT FROM 'draftDiscarded')
+      OR EXISTS (SELECT FROM gifts WHERE "giverId" = me.id AND status IN ('opened', 'withdrawn')) AS "hasHistory",
     ARRAY(SELECT pending_id FROM json_array_elements_text($2) pending_id
       WHERE (SELECT "userId" FROM check_ins WHERE id = pending_id::uuid) = me.id) AS "storedCheckInIds"
   FROM users me

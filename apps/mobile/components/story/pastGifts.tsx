@@ -12,7 +12,7 @@ import { Button } from "../ui/button";
 import { Section } from "../ui/section";
 import { Text } from "../ui/text";
 
-const OpenedGift = ({ gift }: { gift: ReadableGift }) => {
+const PastGift = ({ gift }: { gift: ReadableGift }) => {
   const navigation = useNavigation();
   const giver = usePerson(gift.giverId);
   const image = getRemoteImage(gift);
@@ -40,13 +40,13 @@ const OpenedGift = ({ gift }: { gift: ReadableGift }) => {
   );
 };
 
-export const OpenedGifts = () => {
+export const PastGifts = () => {
   const { items = [], hasNextPage, loadMore } = useApiList("listPastGifts", { query: {} });
   if (items.length === 0) return null;
   return (
     <Section title="Gifts">
       <View className="-m-1 flex-row flex-wrap">
-        {items.map((gift) => gift.type !== "wrapped" && <OpenedGift key={gift.id} gift={gift} />)}
+        {items.map((gift) => gift.type !== "wrapped" && <PastGift key={gift.id} gift={gift} />)}
       </View>
       {hasNextPage && <Button variant="ghost" label="Show earlier gifts" onPress={loadMore} />}
     </Section>
