@@ -6,7 +6,7 @@ export type MembershipPlan = {
   period: "month" | "year";
 };
 
-export type PurchaseResult = { outcome: "purchased"; receipt: string } | { outcome: "cancelled" };
+type PurchaseResult = { outcome: "purchased"; receipt: string } | { outcome: "cancelled" };
 
 /** The app store. The server confirms each receipt; nothing here grants a membership by itself. */
 export type Membership = {
