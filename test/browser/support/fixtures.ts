@@ -25,8 +25,8 @@ export const test = baseTest.extend<TestFixtures, { workerServer: DevServer }>({
     await provide(workerServer);
   },
   openPhone: async ({ browser, server }, provide) => {
-    const pageErrors: Error[] = [];
-    const onPageError = (error: Error) => pageErrors.push(error);
+    const pageErrors: string[] = [];
+    const onPageError = (error: Error) => pageErrors.push(error.stack || error.message);
     await provide((options) => openPhonePage(browser, server.url, { onPageError, ...options }));
     await Promise.all(browser.contexts().map((context) => context.close()));
     expect(pageErrors, "Uncaught errors in the app").toEqual([]);
