@@ -3,7 +3,7 @@ import { runWhileActive } from "@/lib/appLifecycle";
 import type { Account } from "./account";
 import { connectLiveUpdates } from "./api/liveUpdates";
 
-const OFFLINE_RETRY_INTERVAL_MS = 10_000;
+const RETRY_INTERVAL_MS = 10_000;
 
 /** Sends what is waiting and refetches everything. */
 export const synchronizeAccount = ({ cache, liveTimer, queue }: Account) => {
@@ -13,10 +13,10 @@ export const synchronizeAccount = ({ cache, liveTimer, queue }: Account) => {
 };
 
 /** A request can fail while the event stream stays open, and no reconnect then repeats it. */
-const retryWhileOffline = ({ cache, isOnline, liveTimer }: Account) => {
-  if (isOnline.getState() || cache.isFetchingHome()) return;
+const retryFailedRequests = ({ cache, isOnline, liveTimer }: Account) => {
   liveTimer.resume();
-  void cache.refresh();
+  if (isOnline.getState()) void cache.refetchFailedQueries();
+  else if (!cache.isFetchingHome()) void cache.refresh();
 };
 
 /** An ordinary request finds out why the event stream failed, be it no connection or an expired session. */
@@ -28,7 +28,7 @@ const checkConnection = ({ cache, isOnline }: Account) => {
 export const connectAccount = (account: Account) =>
   runWhileActive(() => {
     void synchronizeAccount(account);
-    const retryTimer = setInterval(() => retryWhileOffline(account), OFFLINE_RETRY_INTERVAL_MS);
+    const retryTimer = setInterval(() => retryFailedRequests(account), RETRY_INTERVAL_MS);
     const closeStream = connectLiveUpdates({
       api: account.api,
       onOpen: () => void synchronizeAccount(account),

@@ -1,5 +1,8 @@
+import { ApiError } from "@bothways/core/errors";
 import { QueryObserver } from "@tanstack/react-query";
 import { afterEach, beforeEach, expect, test, vi } from "vitest";
+
+import { ConnectionError } from "@/lib/errors";
 
 import { createCache } from "./cache";
 import { getHomeOptions } from "./queryOptions";
@@ -47,3 +50,20 @@ test("refreshAndWait also waits for the refetch that replaces its own", async ()
 
   expect(await versionAfterWait).toBe(1);
 });
+
+test.each([
+  ["a lost connection", 1, new ConnectionError()],
+  ["a refusal", 0, new ApiError("notFound")],
+])(
+  "after %s, refetchFailedQueries makes %i requests",
+  async (_description, requestCount, error) => {
+    const { cache, fetchHome } = await setUpCache();
+    fetchHome.mockRejectedValueOnce(error);
+    await cache.refresh();
+    fetchHome.mockClear();
+
+    void cache.refetchFailedQueries();
+
+    expect(fetchHome).toHaveBeenCalledTimes(requestCount);
+  },
+);

@@ -3,12 +3,17 @@ import type { Home } from "@bothways/core/contract/home";
 import { ApiError, ERRORS } from "@bothways/core/errors";
 import { type Query, QueryClient } from "@tanstack/react-query";
 
+import { ConnectionError } from "@/lib/errors";
+
 import { isOnScreen, trimPages } from "./pages";
 import { HOME_QUERY_KEY, ROUTES_BY_TOPIC } from "./queryKeys";
 
 const MIN_DEBOUNCE_MS = 30;
 const MAX_DEBOUNCE_MS = 1000;
 const MAX_QUERY_RETRIES = 2;
+
+const isTemporaryServerError = (error: unknown) =>
+  error instanceof ApiError && ERRORS[error.code].disposition === "retry";
 
 export const createQueryClient = () =>
   new QueryClient({
@@ -21,9 +26,7 @@ export const createQueryClient = () =>
         // The connection refreshes on foreground and on reconnect, and change events cover the time between.
         refetchOnWindowFocus: false,
         retry: (failureCount, error) =>
-          failureCount < MAX_QUERY_RETRIES &&
-          error instanceof ApiError &&
-          ERRORS[error.code].disposition === "retry",
+          failureCount < MAX_QUERY_RETRIES && isTemporaryServerError(error),
       },
     },
   });
@@ -90,6 +93,12 @@ export const createCache = () => {
     refreshAndWait: (topics: ChangeTopic[]) => {
       scheduleRefresh(topics);
       return new Promise<void>((resolve) => idleCallbacks.push(resolve));
+    },
+    /** Refetches the observed queries whose latest fetch failed for a reason that may have passed. */
+    refetchFailedQueries: () => {
+      const predicate = ({ state: { error } }: Query) =>
+        error instanceof ConnectionError || isTemporaryServerError(error);
+      return queryClient.refetchQueries({ type: "active", fetchStatus: "idle", predicate });
     },
     isFetchingHome: () => queryClient.isFetching({ queryKey: HOME_QUERY_KEY }) > 0,
   };
