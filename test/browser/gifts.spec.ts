@@ -15,8 +15,7 @@ test("a hint request notifies the giver, gets an answer, and is refused a second
   const alexPage = await openPhone({ user: alex });
   const samPage = await openPhone({ user: sam });
 
-  await tapButton(getCard(alexPage, "Your goal"), /hint/i);
-  await tapButton(alexPage, "Ask for today's hint");
+  await tapButton(getCard(alexPage, "Your goal"), "Ask for a hint");
   await tapRow(samPage, "Alex asked for a hint");
   await fillField(samPage, "Your hint", "Come hungry");
   await tapButton(samPage, "Send hint");

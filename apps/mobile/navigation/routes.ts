@@ -32,7 +32,7 @@ export type StackParams = {
   Gift: { giftId: string };
   EditGift: { giftId: string };
   GiftReveal: { giftId: string };
-  Hints: { giftId: string };
+  Hints: { giftId: string; asksOnOpen?: boolean };
   Messages: undefined;
   Drawing: undefined;
   History: undefined;

@@ -2,6 +2,7 @@ import type { Gift } from "@bothways/core/contract/gifts";
 import { hintTextSchema } from "@bothways/core/contract/messages";
 import { TEXT_LIMITS } from "@bothways/core/limits";
 import { useMutation } from "@tanstack/react-query";
+import { useEffect } from "react";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { z } from "zod";
@@ -14,9 +15,9 @@ import { useMemberAction } from "@/components/membership/useMemberAction";
 import { MessageList } from "@/components/messages/messageList";
 import { FixedScreen } from "@/components/ui/screen";
 import { useHome } from "@/data/contexts";
+import { useHasAskedToday } from "@/data/hooks/hints";
 import { usePartnerName } from "@/data/hooks/home";
 import { useRequestHint, useSendMessage } from "@/data/hooks/messages";
-import { useNow } from "@/data/hooks/time";
 import type { ScreenProps } from "@/navigation/routes";
 
 const answerSchema = z.object({ text: hintTextSchema.refine(Boolean, "Write a hint first.") });
@@ -56,12 +57,15 @@ const HintAnswerForm = ({ gift }: { gift: Gift }) => {
   );
 };
 
-const HintRequestButton = ({ gift }: { gift: Gift }) => {
+const HintRequestButton = ({ gift, asksOnOpen }: { gift: Gift; asksOnOpen: boolean }) => {
   const withMembership = useMemberAction();
-  const { nextHintAt } = useHome().me;
-  const now = useNow();
-  const hasAskedToday = nextHintAt !== null && new Date(nextHintAt) > now;
+  const hasAskedToday = useHasAskedToday();
   const { mutate, isPending, error } = useMutation({ mutationFn: useRequestHint(gift) });
+
+  useEffect(() => {
+    if (asksOnOpen) mutate();
+  }, [asksOnOpen, mutate]);
+
   return (
     <SubmitButton
       variant={hasAskedToday ? "outline" : "filled"}
@@ -73,11 +77,8 @@ const HintRequestButton = ({ gift }: { gift: Gift }) => {
   );
 };
 
-export const HintsScreen = ({
-  route: {
-    params: { giftId },
-  },
-}: ScreenProps<"Hints">) => {
+export const HintsScreen = ({ route }: ScreenProps<"Hints">) => {
+  const { giftId, asksOnOpen = false } = route.params;
   const { me, partner, gifts } = useHome();
   const partnerName = usePartnerName();
   const bottomInset = useSafeAreaInsets().bottom;
@@ -85,7 +86,7 @@ export const HintsScreen = ({
     ? gifts.find((gift) => gift.id === giftId && gift.status === "wrapped")
     : undefined;
   const isGiver = wrappedGift?.giverId === me.id;
-  const Footer = isGiver ? HintAnswerForm : HintRequestButton;
+
   const description = isGiver
     ? `${partnerName} can ask once a day. You can hint as often as you like.`
     : `You can ask ${partnerName} for one hint a day.`;
@@ -99,7 +100,14 @@ export const HintsScreen = ({
       <FixedScreen
         title="Hints"
         description={wrappedGift && description}
-        footer={wrappedGift && <Footer gift={wrappedGift} />}
+        footer={
+          wrappedGift &&
+          (isGiver ? (
+            <HintAnswerForm gift={wrappedGift} />
+          ) : (
+            <HintRequestButton gift={wrappedGift} asksOnOpen={asksOnOpen} />
+          ))
+        }
       >
         <MessageList
           giftId={giftId}

@@ -1,15 +1,13 @@
-import { FlashList, type FlashListProps } from "@shopify/flash-list";
-import { useLayoutEffect, useRef } from "react";
+import { FlashList, type FlashListProps, useFlashListContext } from "@shopify/flash-list";
 import { View, type ViewProps } from "react-native";
 
-// react-native-web calls the `onLayout` that it captured a tick earlier, and FlashList's handler throws
-// if the list has shrunk since. This cell always calls the current one.
-const ListCell = ({ index: _index, onLayout, ...props }: ViewProps & { index: number }) => {
-  const onLayoutRef = useRef(onLayout);
-  useLayoutEffect(() => {
-    onLayoutRef.current = onLayout;
-  });
-  return <View {...props} onLayout={(event) => onLayoutRef.current?.(event)} />;
+// A row's layout event can arrive after the list has shrunk, and FlashList throws for an index that is gone.
+const ListCell = ({ index, onLayout, ...props }: ViewProps & { index: number }) => {
+  const list = useFlashListContext();
+  const handleLayout: ViewProps["onLayout"] = (event) => {
+    if (list?.getRef()?.getLayout(index)) onLayout?.(event);
+  };
+  return <View {...props} onLayout={handleLayout} />;
 };
 
 export const List = <Item,>(props: FlashListProps<Item>) => (

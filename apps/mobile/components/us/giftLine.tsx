@@ -6,7 +6,8 @@ import { Pressable, View } from "react-native";
 
 import { useHome } from "@/data/contexts";
 import { useApiWrite } from "@/data/hooks/api";
-import { useGoalGift, useIsSharedGoal, usePartnerName } from "@/data/hooks/home";
+import { useHasAskedToday } from "@/data/hooks/hints";
+import { useGoalGift, useHasMembership, useIsSharedGoal, usePartnerName } from "@/data/hooks/home";
 
 import { formatGoalEnd } from "../goals/wording";
 import { useMemberAction } from "../membership/useMemberAction";
@@ -39,6 +40,19 @@ const RemindButton = ({ goal }: { goal: Goal }) => {
   );
 };
 
+const HintButton = ({ giftId }: { giftId: string }) => {
+  const navigation = useNavigation();
+  const hasMembership = useHasMembership();
+  const canAsk = !useHasAskedToday() && hasMembership;
+  return (
+    <Button
+      variant="ghost"
+      label={canAsk ? "Ask for a hint" : "See the hints"}
+      onPress={() => navigation.navigate("Hints", { giftId, asksOnOpen: canAsk })}
+    />
+  );
+};
+
 /** The gift on the user's own goal, which they can ask about but not see. */
 export const ReceivedGiftLine = ({ goal }: { goal: Goal }) => {
   const navigation = useNavigation();
@@ -64,11 +78,7 @@ export const ReceivedGiftLine = ({ goal }: { goal: Goal }) => {
         {partnerName}'s gift{" "}
         {goal.status === "active" ? `opens ${formatGoalEnd(goal)}` : "is wrapped"}
       </Text>
-      <Button
-        variant="ghost"
-        label="Ask for a hint"
-        onPress={() => navigation.navigate("Hints", { giftId: gift.id })}
-      />
+      <HintButton giftId={gift.id} />
     </LineLayout>
   );
 };
