@@ -2,6 +2,7 @@ import type { ChangeTopic } from "@bothways/core/contract/events";
 import type { RouteName, RouteRequest } from "@bothways/core/contract/routes";
 import { useIsFocused } from "@react-navigation/native";
 import { useInfiniteQuery, useQuery } from "@tanstack/react-query";
+import { useEffect, useState } from "react";
 
 import { ON_SCREEN_META } from "../cache/pages";
 import { getQueryKey } from "../cache/queryKeys";
@@ -24,18 +25,31 @@ export const useApiList = <Name extends ListRouteName>(
   request: RouteRequest<Name> & { query: object },
 ) => {
   const options = getListOptions(useAccount().api, name, request);
-  const { data, error, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
+  const isFocused = useIsFocused();
+  const { data, error, refetch, isFetching, hasNextPage, fetchNextPage } = useInfiniteQuery({
     ...options,
     meta: ON_SCREEN_META,
-    subscribed: useIsFocused(),
+    subscribed: isFocused,
   });
+
+  // A list asks for its next page once, and a refetch can absorb or cancel that request.
+  const nextCursor = data?.pages.at(-1)?.nextCursor;
+  const [requestedCursor, setRequestedCursor] = useState<typeof nextCursor>();
+  const isPageMissing = hasNextPage && nextCursor === requestedCursor && !isFetching && !error;
+  useEffect(() => {
+    if (isFocused && isPageMissing) void fetchNextPage({ cancelRefetch: false });
+  }, [fetchNextPage, isFocused, isPageMissing]);
+
   const items = data?.pages.flatMap((page) => page.items);
   return {
     items,
     error,
     refetch,
     hasNextPage,
-    loadMore: () => void fetchNextPage({ cancelRefetch: false }),
+    loadMore: () => {
+      setRequestedCursor(nextCursor);
+      void fetchNextPage({ cancelRefetch: false });
+    },
   };
 };
 
