@@ -16,4 +16,4 @@ COPY --from=build /app/apps/server apps/server
 RUN install --directory --owner=node --group=node /data/media
 USER node
 EXPOSE 3000
-CMD ["node", "apps/server/dist/main.js"]
+CMD ["node", "--max-old-space-size=1024", "apps/server/dist/main.js"]

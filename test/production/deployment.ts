@@ -14,12 +14,15 @@ import {
   type Variables,
 } from "./serverProcess";
 
+// As in `npm start`.
+const HEAP_LIMIT_OPTION = "--max-old-space-size=1024";
+
 /**
  * Sets up what the built server needs: a database migrated by the built command, a mailbox and a media
  * directory. `sharedVariables` apply to every process of the deployment.
  */
 export const createDeployment = async (sharedVariables: Variables = {}) => {
-  const serverCommand: Command = [process.execPath, getBuiltEntry("main.js")];
+  const serverCommand: Command = [process.execPath, HEAP_LIMIT_OPTION, getBuiltEntry("main.js")];
   const directory = await mkdtemp(join(tmpdir(), "bothways-deployment-"));
   const mediaDirectory = join(directory, "media");
   const database = await createTemporaryDatabase();

@@ -5,13 +5,17 @@ import { toCheckInView } from "@bothways/core/views/checkIns";
 import { CheckInEntity } from "@bothways/db/entities/activity";
 
 import type { UserContext } from "../context";
-import { type CoupleTransaction, runCoupleTransaction } from "../couples/transaction";
+import {
+  type CoupleTransaction,
+  runCoupleTransaction,
+  runOptimisticCoupleTransaction,
+} from "../couples/transaction";
 import { requireOwnGoal } from "../goals/service";
 import { replaceAttachment } from "../media/attachments";
 import { loadCheckInView } from "./queries";
 
 export const createCheckIn = (context: UserContext, input: RouteBody<"createCheckIn">) =>
-  runCoupleTransaction(context, async (transaction) => {
+  runOptimisticCoupleTransaction(context, async (transaction) => {
     const goal = await requireOwnGoal(transaction, input.goalId);
     const checkIn = addCheckIn(transaction.update, transaction.user, { goal, input });
     return toCheckInView({ checkIn, goal, isCheered: false }, context);

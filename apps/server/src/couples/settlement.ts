@@ -8,7 +8,11 @@ import {
 } from "@bothways/core/rules/coupleState";
 import { diffCoupleUpdate, listChangedTopics } from "@bothways/core/rules/diff";
 import { settleCouple } from "@bothways/core/rules/settle";
-import { lockCoupleState, lockDueCoupleStates } from "@bothways/db/sql/loadCoupleStates";
+import {
+  type CoupleVersion,
+  lockCoupleState,
+  lockDueCoupleStates,
+} from "@bothways/db/sql/loadCoupleStates";
 import { saveChanges } from "@bothways/db/sql/saveChanges";
 import type { EntityManager } from "typeorm";
 
@@ -30,13 +34,14 @@ type SaveOptions = {
   /** Topics changed by writes that `updates` do not track. */
   extraTopics?: ChangeTopic[];
   priority?: number;
+  expectedVersion?: CoupleVersion;
 };
 
 /** Saves `updates`, and queues their notices and change events, in `manager`'s transaction. */
 export const saveUpdates = (
   manager: EntityManager,
   updates: CoupleUpdate[],
-  { extraTopics = [], priority }: SaveOptions = {},
+  { extraTopics = [], priority, expectedVersion }: SaveOptions = {},
 ) => {
   const diffs = [];
   const changes: Change[] = [];
@@ -54,7 +59,7 @@ export const saveUpdates = (
       createJob("sendNotice", { recipientId: event.recipientId, events: [event] }, priority),
     );
   if (changes.length > 0) jobs.push(createJob("publishChanges", { changes }, priority));
-  return saveChanges(manager, { diffs, jobs });
+  return saveChanges(manager, { diffs, jobs, expectedVersion });
 };
 
 export const settleOneCouple = ({ clock, database }: ServerContext, coupleId: string) =>

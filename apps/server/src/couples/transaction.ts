@@ -3,10 +3,11 @@
 import type { ChangeTopic } from "@bothways/core/contract/events";
 import { ApiError } from "@bothways/core/errors";
 import type { UserRecord } from "@bothways/core/records";
-import type { CoupleUpdate } from "@bothways/core/rules/coupleState";
+import type { CoupleState, CoupleUpdate } from "@bothways/core/rules/coupleState";
+import { isCoupleRecordChanged } from "@bothways/core/rules/diff";
 import { settleCouple } from "@bothways/core/rules/settle";
 import { UserEntity } from "@bothways/db/entities/accounts";
-import { lockCoupleState } from "@bothways/db/sql/loadCoupleStates";
+import { loadVersionedCoupleState, lockCoupleState } from "@bothways/db/sql/loadCoupleStates";
 import { type EntityManager, IsNull } from "typeorm";
 
 import type { UserContext } from "../context";
@@ -22,29 +23,61 @@ export type CoupleTransaction = {
   publishTopic: (topic: ChangeTopic) => void;
 };
 
-/** Locks the viewer's couple, settles it, runs `write`, settles again and saves the result. */
-export const runCoupleTransaction = <Result>(
-  { clock, database, viewer }: UserContext,
-  write: (transaction: CoupleTransaction) => Result | Promise<Result>,
-) =>
-  database.transaction(async (manager) => {
-    const state =
-      viewer.coupleId === null ? undefined : await lockCoupleState(manager, viewer.coupleId);
-    const update = state && beginSettledUpdate(state, clock.now());
-    const user = update?.members.find((member) => member.id === viewer.id);
-    if (!update || !user) throw new ApiError("concurrentChange");
+type CoupleWrite<Result> = (transaction: CoupleTransaction) => Result | Promise<Result>;
 
-    const extraTopics: ChangeTopic[] = [];
-    const result = await write({
-      manager,
-      update,
-      user,
-      publishTopic: (topic) => extraTopics.push(topic),
-    });
-    settleCouple(update);
+/** Settles a copy of `state`, runs `write` on it and settles it again. */
+const applyWrite = async <Result>(
+  { clock, viewer }: UserContext,
+  write: CoupleWrite<Result>,
+  { manager, state }: { manager: EntityManager; state: CoupleState | undefined },
+) => {
+  const update = state && beginSettledUpdate(state, clock.now());
+  const user = update?.members.find((member) => member.id === viewer.id);
+  if (!update || !user) throw new ApiError("concurrentChange");
+
+  const extraTopics: ChangeTopic[] = [];
+  const result = await write({
+    manager,
+    update,
+    user,
+    publishTopic: (topic) => extraTopics.push(topic),
+  });
+  settleCouple(update);
+  return { update, extraTopics, result };
+};
+
+/** Locks the viewer's couple, applies `write` and saves the result. */
+export const runCoupleTransaction = <Result>(context: UserContext, write: CoupleWrite<Result>) =>
+  context.database.transaction(async (manager) => {
+    const { coupleId } = context.viewer;
+    const state = coupleId === null ? undefined : await lockCoupleState(manager, coupleId);
+    const { update, extraTopics, result } = await applyWrite(context, write, { manager, state });
     await saveUpdates(manager, [update], { extraTopics });
     return result;
   });
+
+/**
+ * `runCoupleTransaction` in two statements instead of five, for a `write` that only reads through
+ * `manager`. The saving statement takes the lock; if another write came first, `write` runs again under it.
+ */
+export const runOptimisticCoupleTransaction = async <Result>(
+  context: UserContext,
+  write: CoupleWrite<Result>,
+) => {
+  const { manager } = context.database;
+  const { coupleId } = context.viewer;
+  const loaded = coupleId === null ? undefined : await loadVersionedCoupleState(manager, coupleId);
+  const { update, extraTopics, result } = await applyWrite(context, write, {
+    manager,
+    state: loaded?.state,
+  });
+
+  // One statement cannot both lock the couple's row and change it.
+  const isSaved =
+    !isCoupleRecordChanged(update) &&
+    (await saveUpdates(manager, [update], { extraTopics, expectedVersion: loaded?.version }));
+  return isSaved ? result : runCoupleTransaction(context, write);
+};
 
 /** Locks a user who has no couple, and confirms under the lock that they still have none. */
 export const lockUnpairedUser = async (manager: EntityManager, id: string) => {

@@ -58,5 +58,5 @@ test("jobs can still be queued once the task id sequence has reached its maximum
     "SELECT setval(pg_get_serial_sequence('graphile_worker._private_tasks', 'id'), 2147483647)",
   );
 
-  await expect(queueJobs(database.manager, [job])).resolves.toBeUndefined();
+  await expect(queueJobs(database.manager, [job])).resolves.toBe(true);
 });

@@ -8,6 +8,9 @@ const isShallowEqual = <Item extends object>(left: Item, right: Item) => {
   return true;
 };
 
+export const isCoupleRecordChanged = ({ stored, couple }: CoupleUpdate) =>
+  !isShallowEqual(stored.couple, couple);
+
 const diffRecords = <Item extends { id: string }>(storedRecords: Item[], records: Item[]) => {
   const inserted: Item[] = [];
   const updated: Item[] = [];

@@ -22,7 +22,11 @@ export const COUPLE_STATE_SQL = `
     FROM users m JOIN live_sessions l ON l."userId" = m.id
     WHERE m."coupleId" = c.id AND l.status = 'live') AS "liveSessions"`;
 
-const LOCK_COUPLE_SQL = `SELECT FROM couples WHERE id = $1 FOR UPDATE`;
+/** `xmin` is PostgreSQL's own row version. It changes whenever the couple is locked or settled. */
+export type CoupleVersion = { coupleId: string; xmin: string };
+
+// Unlike SELECT … FOR UPDATE, an UPDATE also changes `xmin`.
+const LOCK_COUPLE_SQL = `UPDATE couples SET id = id WHERE id = $1`;
 const LOAD_STATE_SQL = `SELECT ${COUPLE_STATE_SQL} FROM couples c WHERE c.id = $1`;
 
 /**
@@ -36,6 +40,18 @@ export const lockCoupleState = async (manager: EntityManager, coupleId: string) 
     runStatement<CoupleState>(manager, LOAD_STATE_SQL, [coupleId]),
   ]);
   return reviveInstants(state);
+};
+
+const LOAD_VERSIONED_STATE_SQL = `SELECT c.xmin, ${COUPLE_STATE_SQL} FROM couples c WHERE c.id = $1`;
+
+/** Loads a couple's state without locking it, with the version that `saveChanges` can check. */
+export const loadVersionedCoupleState = async (manager: EntityManager, coupleId: string) => {
+  const [row] = await runStatement<CoupleState & { xmin: string }>(
+    manager,
+    LOAD_VERSIONED_STATE_SQL,
+    [coupleId],
+  );
+  return row && { state: reviveInstants(row), version: { coupleId, xmin: row.xmin } };
 };
 
 const LOCK_DUE_COUPLES_SQL = `
