@@ -1,8 +1,10 @@
 import type { Hue } from "@bothways/core/contract/users";
 import { type PropsWithChildren, Suspense, useState } from "react";
 import { ErrorBoundary } from "react-error-boundary";
-import { type LayoutRectangle, View } from "react-native";
+import { ActivityIndicator, type LayoutRectangle, View } from "react-native";
 import type { SharedValue } from "react-native-reanimated";
+
+import { useColor } from "@/lib/styles";
 
 import { Unwrapping } from "../skia/lazyViews";
 
@@ -15,6 +17,7 @@ type UnwrappingStageProps = PropsWithChildren<{ progress: SharedValue<number>; h
 
 /** Draws confetti above the heading in `children` and the box below it. Without Skia, the gift still opens. */
 export const UnwrappingStage = ({ children, ...unwrappingProps }: UnwrappingStageProps) => {
+  const spinnerColor = useColor("muted-foreground");
   const [layout, setLayout] = useState<LayoutRectangle>();
   return (
     <View className="gap-0.5" onLayout={(event) => setLayout(event.nativeEvent.layout)}>
@@ -26,7 +29,15 @@ export const UnwrappingStage = ({ children, ...unwrappingProps }: UnwrappingStag
           style={{ height: layout.height + GIFT_BOX_AREA_HEIGHT }}
         >
           <ErrorBoundary fallback={null}>
-            <Suspense>
+            <Suspense
+              fallback={
+                <ActivityIndicator
+                  color={spinnerColor}
+                  className="mt-auto"
+                  style={{ height: GIFT_BOX_AREA_HEIGHT }}
+                />
+              }
+            >
               <Unwrapping
                 {...unwrappingProps}
                 confettiHeight={CONFETTI_HEIGHT}

@@ -1,4 +1,5 @@
 import { FlashList, type FlashListProps, useFlashListContext } from "@shopify/flash-list";
+import { useDeferredValue } from "react";
 import { View, type ViewProps } from "react-native";
 
 // A row's layout event can arrive after the list has shrunk, and FlashList throws for an index that is gone.
@@ -10,6 +11,8 @@ const ListCell = ({ index, onLayout, ...props }: ViewProps & { index: number }) 
   return <View {...props} onLayout={handleLayout} />;
 };
 
-export const List = <Item,>(props: FlashListProps<Item>) => (
-  <FlashList CellRendererComponent={ListCell} {...props} />
-);
+/** The rows mount one render after their screen, so the tap that opens it shows its result first. */
+export const List = <Item,>(props: FlashListProps<Item>) => {
+  const isScreenShown = useDeferredValue(true, false);
+  return isScreenShown && <FlashList CellRendererComponent={ListCell} {...props} />;
+};
