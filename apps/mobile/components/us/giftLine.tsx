@@ -55,7 +55,6 @@ const HintButton = ({ giftId }: { giftId: string }) => {
 
 /** The gift on the user's own goal, which they can ask about but not see. */
 export const ReceivedGiftLine = ({ goal }: { goal: Goal }) => {
-  const navigation = useNavigation();
   const { partner } = useHome();
   const partnerName = usePartnerName();
   const gift = useGoalGift(goal.id);
