@@ -11,7 +11,7 @@ import {
   runAction,
   setAppState,
   setOnline,
-  tap,
+  tapControl,
   tapAlertButton,
   tapNotice,
   typeText,
@@ -50,7 +50,7 @@ describe("notifications", () => {
   test("that are denied show a banner that links to the system settings", async () => {
     device.deniedPermissions.add("notifications");
     await launchSignedIn(alex);
-    await tap("Open settings");
+    await tapControl("Open settings");
 
     expect(screen.getByText(deniedBanner)).toBeOnTheScreen();
     expect(Linking.openSettings).toHaveBeenCalledTimes(1);
@@ -85,8 +85,8 @@ describe("a tapped notice", () => {
   });
 
   test("for Us closes the screen above it", async () => {
-    await tap(/^Settings/);
-    await tap("Membership");
+    await tapControl(/^Settings/);
+    await tapControl("Membership");
     await tapNotice({ screen: "us" });
 
     expect(getFocusedRouteName()).toBe("UsTab");
@@ -97,15 +97,15 @@ describe("an app that was handed", () => {
   test("no store says that purchases are unavailable", async () => {
     jest.setSystemTime(new Date("2028-01-03T10:00"));
     await launchSignedIn(alex, { membership: undefined });
-    await tap("Renew");
+    await tapControl("Renew");
 
     expect(screen.getByText(/isn't connected to a store/)).toBeOnTheScreen();
   });
 
   test("no push service says so in Settings", async () => {
     await launchSignedIn(alex, { push: undefined });
-    await tap(/^Settings/);
-    await tap(/^Notifications/);
+    await tapControl(/^Settings/);
+    await tapControl(/^Notifications/);
 
     expect(screen.getByText(/isn't connected to a notification service/)).toBeOnTheScreen();
   });
@@ -156,10 +156,10 @@ describe("offline, 3/3 on Sunday 23:58 is 0/3 on Monday 00:01", () => {
 test("the native date picker starts a goal on the Monday of the picked week", async () => {
   await alex.request("endGoal", { params: { id: alex.goalId } });
   await launchSignedIn(alex);
-  await tap("Join this goal");
-  await tap("A later week");
+  await tapControl("Join this goal");
+  await tapControl("A later week");
   await pickDateTime("Start date", "2027-02-07T23:00");
-  await tap("Join goal");
+  await tapControl("Join goal");
 
   expect(server.database.goals.at(-1)).toMatchObject({ ownerId: alex.id, startDate: "2027-02-01" });
 });
@@ -169,7 +169,7 @@ test("unwrapping an unlocked gift shows it and marks it opened", async () => {
   jest.setSystemTime(new Date("2027-01-25T10:00"));
   await launchSignedIn(alex);
   await measureViews();
-  await tap("Unwrap");
+  await tapControl("Unwrap");
 
   expect(screen.getByText("Dinner is on me")).toBeOnTheScreen();
   expect(server.database.gifts[1]).toMatchObject({ id: sam.givenGiftId, status: "opened" });
@@ -178,14 +178,14 @@ test("unwrapping an unlocked gift shows it and marks it opened", async () => {
 describe("a drawing", () => {
   beforeEach(async () => {
     await launchSignedIn(alex);
-    await tap("Send a drawing");
+    await tapControl("Send a drawing");
     await measureViews();
     const { gesture } = screen.UNSAFE_getByType(GestureDetector).props;
     await runAction(() => fireGestureHandler(gesture, [{ x: 10, y: 10 }]));
   });
 
   test("is uploaded with the bytes that Skia encoded", async () => {
-    await tap("Send drawing");
+    await tapControl("Send drawing");
 
     const { mediaKey } = server.database.messages.find(({ kind }) => kind === "drawing");
     expect(server.database.mediaByKey.get(mediaKey)).toEqual(Buffer.from(ENCODED_DRAWING));
@@ -193,7 +193,7 @@ describe("a drawing", () => {
 
   test("that does not fit on the disk says so", async () => {
     device.isDiskFull = true;
-    await tap("Send drawing");
+    await tapControl("Send drawing");
 
     expect(screen.getByRole("alert")).toHaveTextContent(/Free up some space/);
   });
@@ -202,12 +202,12 @@ describe("a drawing", () => {
 describe("an export", () => {
   beforeEach(async () => {
     await launchSignedIn(alex);
-    await tap(/^Settings/);
-    await tap("Export your story");
+    await tapControl(/^Settings/);
+    await tapControl("Export your story");
   });
 
   test("is downloaded as the user and handed to the share sheet", async () => {
-    await tap(/^Export, about/);
+    await tapControl(/^Export, about/);
 
     expect(device.sharedFileUris).toEqual([expect.stringMatching(/bothways-export\.zip$/)]);
     expect(readFileSync(toFilePath(device.sharedFileUris[0]), "utf8")).toBe(
@@ -217,7 +217,7 @@ describe("an export", () => {
 
   test("that fills the disk says so and leaves no partial file", async () => {
     device.isDiskFull = true;
-    await tap(/^Export, about/);
+    await tapControl(/^Export, about/);
 
     expect(screen.getByRole("alert")).toHaveTextContent(/free space/);
     expect(listFiles()).toEqual([]);
@@ -233,7 +233,7 @@ describe("a screen that crashes", () => {
     device.imageRenderError = new Error("Image failed to render");
     // React logs each error that a boundary catches.
     console.error.mockImplementation(() => {});
-    await tap(/^History/);
+    await tapControl(/^History/);
   });
 
   test("is reported with its route's name", () => {
@@ -243,7 +243,7 @@ describe("a screen that crashes", () => {
   test("leaves the other tabs usable", async () => {
     expect(screen.getByText(/Something went wrong here/)).toBeOnTheScreen();
 
-    await tap(/^Settings/);
+    await tapControl(/^Settings/);
 
     expect(screen.getByText("You and Sam")).toBeOnTheScreen();
   });
@@ -254,14 +254,14 @@ if (Platform.OS === "android") {
     beforeEach(() => launchSignedIn(alex));
 
     test("closes a sheet", async () => {
-      await tap("Nudge");
+      await tapControl("Nudge");
       await pressAndroidBack();
 
       expect(getFocusedRouteName()).toBe("UsTab");
     });
 
     test("asks before it discards text typed in a sheet", async () => {
-      await tap("Nudge");
+      await tapControl("Nudge");
       await typeText("A few words (optional)", "Shoes on");
       await pressAndroidBack();
       await tapAlertButton("Keep editing");
@@ -270,9 +270,9 @@ if (Platform.OS === "android") {
     });
 
     test("returns from a gift's preview to its form", async () => {
-      await tap("Your gift is wrapped");
-      await tap("Change the gift");
-      await tap("Preview");
+      await tapControl("Your gift is wrapped");
+      await tapControl("Change the gift");
+      await tapControl("Preview");
       await pressAndroidBack();
 
       expect(screen.getByText("Change your gift")).toBeOnTheScreen();

@@ -2,12 +2,12 @@ import { AxeBuilder } from "@axe-core/playwright";
 import { expect } from "@playwright/test";
 
 import { createActiveGoal, createPairedCouple } from "../server/scenarios";
+import { visitEverydayScreens } from "./screenScenarios/everyday";
+import { visitFirstRunScreens } from "./screenScenarios/firstRun";
+import { saveScreenshots } from "./screenScenarios/screenshots";
+import { visitWeekEndScreens } from "./screenScenarios/weekEnd";
 import { test } from "./support/fixtures";
 import { tapButton } from "./support/phone";
-import { tourEveryday } from "./tour/everyday";
-import { tourFirstRun } from "./tour/firstRun";
-import { saveScreenshots } from "./tour/screenshots";
-import { tourWeekEnd } from "./tour/weekEnd";
 
 const listSeriousViolations = async (page) => {
   // Legacy mode runs axe in the page itself. The default opens a second page for each run, to support frames.
@@ -20,22 +20,22 @@ const listSeriousViolations = async (page) => {
     .map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
 };
 
-const inspect = async (page, name, visibleText) => {
+const inspectScreen = async (page, name, visibleText) => {
   await expect(page.getByText(visibleText).filter({ visible: true }).first()).toBeVisible();
   if (process.env.SCREENSHOT_DIR) await saveScreenshots(page, process.env.SCREENSHOT_DIR, name);
   expect.soft(await listSeriousViolations(page), name).toEqual([]);
 };
 
-for (const [title, tour] of [
-  ["first-run", tourFirstRun],
-  ["everyday", tourEveryday],
-  ["recap, gift and settings", tourWeekEnd],
+for (const [title, visitScreens] of [
+  ["first-run", visitFirstRunScreens],
+  ["everyday", visitEverydayScreens],
+  ["recap, gift and settings", visitWeekEndScreens],
 ] as const) {
   test(`axe finds nothing serious on the ${title} screens`, async ({ server, openPhone }) => {
     test.slow();
-    await tour({
+    await visitScreens({
       server,
-      inspect,
+      inspectScreen,
       openPhone: (options) => openPhone({ ...options, reducedMotion: "reduce" }),
     });
   });

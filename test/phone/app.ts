@@ -76,7 +76,7 @@ export const getFocusedRouteName = (): string | undefined => {
 };
 
 /** Taps the enabled control with the accessible name `name`. Of several, the last is the topmost. */
-export const tap = async (name: string | RegExp) => {
+export const tapControl = async (name: string | RegExp) => {
   const control = screen.queryAllByRole(CONTROL_ROLES, { name, disabled: false }).at(-1);
   if (!control) throw new Error(`No enabled control is named ${name} on ${getFocusedRouteName()}`);
   await runAction(() => fireEvent.press(control));
@@ -88,16 +88,16 @@ export const typeText = async (label: string, text: string) => {
 };
 
 export const saveCheckInWithPhoto = async (note?: string) => {
-  await tap("Check in");
+  await tapControl("Check in");
   if (note) await typeText("Note", note);
-  await tap("Camera");
-  await tap("Check in and tell Sam");
+  await tapControl("Camera");
+  await tapControl("Check in and tell Sam");
 };
 
 /** The picker is inline on iOS and a dialog on Android. */
 export const pickDateTime = async (label: string, localTime: string) => {
   device.nextPickedDate = new Date(localTime);
-  if (Platform.OS === "android") return tap(new RegExp(`^${label}, `));
+  if (Platform.OS === "android") return tapControl(new RegExp(`^${label}, `));
   const nativeEvent = { timestamp: device.nextPickedDate.getTime() };
   await runAction(() => fireEvent(screen.getByLabelText(label), "change", { nativeEvent }));
 };

@@ -65,14 +65,14 @@ export const loadAccount = async (services: Services, { userId, token }: Credent
   ]);
 
   /** Stops all activity when the session ends. What is stored stays, for when the same user signs in again. */
-  const close = () => {
+  const closeAccount = () => {
     isClosed = true;
     queue.stop();
     persistence.stop();
     unsubscribeFromSession();
     unsubscribeFromWrites();
   };
-  const unsubscribeFromSession = session.subscribe(close);
+  const unsubscribeFromSession = session.subscribe(closeAccount);
   const unsubscribeFromWrites = platform.subscribeToExternalWrites(queue.applyExternalWrite);
 
   const deleteStoredValues = async () =>
@@ -80,7 +80,7 @@ export const loadAccount = async (services: Services, { userId, token }: Credent
 
   /** Deletes the user's files, queue and cache, and ends the session. No failed step skips a later one. */
   const signOut = () => {
-    close();
+    closeAccount();
     // A link opened while signed in would otherwise be used as soon as Welcome appears.
     services.signInLinkToken.setState(null);
     return imageStore

@@ -9,7 +9,7 @@ import {
   runAction,
   saveCheckInWithPhoto,
   setOnline,
-  tap,
+  tapControl,
   tapAlertButton,
   typeText,
 } from "@bothways/test/phone/app";
@@ -34,8 +34,8 @@ beforeEach(async () => {
 });
 
 const signOut = async () => {
-  await tap(/^Settings/);
-  await tap("Sign out");
+  await tapControl(/^Settings/);
+  await tapControl("Sign out");
   await tapAlertButton("Sign out");
 };
 
@@ -45,7 +45,7 @@ describe("a session", () => {
   test("starts with the code from the mail", async () => {
     await launchApp();
     await typeText("E-mail", alex.email);
-    await tap("Send me a sign-in link");
+    await tapControl("Send me a sign-in link");
     await typeText("Sign-in code", getLatestSignInMail().code);
 
     expect(getFocusedRouteName()).toBe("UsTab");
@@ -62,7 +62,7 @@ describe("a session", () => {
   test("ends at Welcome when the server answers 401", async () => {
     await launchSignedIn(alex);
     server.database.userIdsByToken.clear();
-    await tap("Cheer");
+    await tapControl("Cheer");
 
     expect(getFocusedRouteName()).toBe("Welcome");
   });
@@ -84,7 +84,7 @@ describe("a session", () => {
     await restartApp();
 
     Object.assign(device, { isKeychainLocked: false, isOnline: true });
-    await tap("Try again");
+    await tapControl("Try again");
 
     expect(server.database.checkIns).toMatchObject([{ userId: alex.id, note: PRIVATE_NOTE }]);
   });
@@ -160,7 +160,7 @@ describe("Sign in with Apple", () => {
 
   test("asks Apple to post its reply to the server", async () => {
     device.visitAuthPage = jest.fn(() => null);
-    await tap("Continue with Apple");
+    await tapControl("Continue with Apple");
 
     const [url] = device.visitAuthPage.mock.lastCall;
     expect(url.split(/[?&]/)).toEqual(
@@ -176,21 +176,21 @@ describe("Sign in with Apple", () => {
 
   test("signs in with the name that Apple sends", async () => {
     device.visitAuthPage = createCallbackUrl;
-    await tap("Continue with Apple");
+    await tapControl("Continue with Apple");
 
     expect(screen.getByText("It takes two, Zoë Ann")).toBeOnTheScreen();
   });
 
   test("refuses a reply with another request's state", async () => {
     device.visitAuthPage = (url) => createCallbackUrl(url, { state: "other" });
-    await tap("Continue with Apple");
+    await tapControl("Continue with Apple");
 
     expect(screen.getByRole("alert")).toHaveTextContent(/Apple didn't finish signing you in/);
   });
 
   test("shows no error when the user cancels on Apple's page", async () => {
     device.visitAuthPage = (url) => createCallbackUrl(url, { error: "user_cancelled_authorize" });
-    await tap("Continue with Apple");
+    await tapControl("Continue with Apple");
 
     expect(getFocusedRouteName()).toBe("Welcome");
     expect(screen.queryByRole("alert")).toBeNull();
@@ -205,8 +205,8 @@ describe("with an unsent photo", () => {
   });
 
   test("signing out warns first", async () => {
-    await tap(/^Settings/);
-    await tap("Sign out");
+    await tapControl(/^Settings/);
+    await tapControl("Sign out");
 
     expect(device.openAlert.message).toMatch(/Still unsent: 1 check-in/);
   });
@@ -215,7 +215,7 @@ describe("with an unsent photo", () => {
     await signOut();
     await setOnline(true);
     await openLink(await createSignInLink(sam.email));
-    await tap(/^History/);
+    await tapControl(/^History/);
 
     expect(screen.queryByText(PRIVATE_NOTE, { exact: false })).toBeNull();
     expect(server.database.checkIns).toEqual([]);
@@ -251,18 +251,18 @@ describe("files, cached images and the partner's notes are removed from the phon
   });
 
   test("when the account is deleted", async () => {
-    await tap(/^Settings/);
-    await tap("Delete your account");
-    await tap("Delete your account");
+    await tapControl(/^Settings/);
+    await tapControl("Delete your account");
+    await tapControl("Delete your account");
     await tapAlertButton("Delete");
 
     expect(findPrivateData()).toEqual(NO_PRIVATE_DATA);
   });
 
   test("when the user leaves the couple", async () => {
-    await tap(/^Settings/);
-    await tap("Leave the couple");
-    await tap("Leave the couple");
+    await tapControl(/^Settings/);
+    await tapControl("Leave the couple");
+    await tapControl("Leave the couple");
     await tapAlertButton("Leave");
 
     expect(findPrivateData()).toEqual(NO_PRIVATE_DATA);

@@ -5,7 +5,7 @@ import {
   getFocusedRouteName,
   launchApp,
   launchSignedIn,
-  tap,
+  tapControl,
   typeText,
 } from "@bothways/test/phone/app";
 import {
@@ -109,7 +109,7 @@ const ROUTE_CASES = [
 
 test.each(ROUTE_CASES)("%s renders", async (routeName, launch, controlNames, expectedText) => {
   await launch();
-  for (const name of controlNames) await tap(name);
+  for (const name of controlNames) await tapControl(name);
 
   expect(getFocusedRouteName()).toBe(routeName);
   expect(screen.getAllByText(expectedText)[0]).toBeOnTheScreen();

@@ -23,7 +23,7 @@ export const CheckMailScreen = () => {
     mutationFn: requestEmail,
     onSuccess: () => showToast("A new e-mail is on its way"),
   });
-  const { form, submit, isSubmitting, submitError } = useSchemaForm({
+  const { form, submitForm, isSubmitting, submitError } = useSchemaForm({
     schema: formSchema,
     defaultValues: { code: "" },
     onSubmit: ({ code }) => verifyEmail({ email, code }),
@@ -34,7 +34,7 @@ export const CheckMailScreen = () => {
       title="Check your mail"
       description={`We sent a link and a code to ${email}. Tap the link or enter the code within ${SIGN_IN_LIFETIME_MINUTES} minutes.`}
       onBack={() => signInProgress.update({ email: null })}
-      footer={<Button label="Sign in" isLoading={isSubmitting} onPress={submit} />}
+      footer={<Button label="Sign in" isLoading={isSubmitting} onPress={submitForm} />}
     >
       <form.Field name="code">
         {(field) => (
@@ -42,7 +42,7 @@ export const CheckMailScreen = () => {
             label="Sign-in code"
             type="numeric"
             length={SIGN_IN_CODE_LENGTH}
-            onFilled={submit}
+            onFilled={submitForm}
             submitError={submitError}
             {...getTextFieldProps(field)}
           />

@@ -35,7 +35,7 @@ export const ComposeScreen = ({
   const sendMessage = useComposer();
   const isPickingPhoto = useIsPickingPhoto();
   const finishScreen = useFinishScreen();
-  const { form, submit, isEdited, isSubmitting, submitError } = useSchemaForm({
+  const { form, submitForm, isEdited, isSubmitting, submitError } = useSchemaForm({
     schema: formSchema,
     defaultValues: DEFAULT_VALUES,
     onSubmit: async (values) => {
@@ -75,7 +75,7 @@ export const ComposeScreen = ({
         disabled={isPicture && (!image || isPickingPhoto)}
         isLoading={isSubmitting}
         error={submitError}
-        onPress={submit}
+        onPress={submitForm}
       />
     </Sheet>
   );

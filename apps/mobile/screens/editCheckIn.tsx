@@ -25,7 +25,7 @@ const EditCheckInSheet = ({ checkIn }: { checkIn: CheckInEntry }) => {
   const isPickingPhoto = useIsPickingPhoto();
   const finishScreen = useFinishScreen();
   const defaultValues: FormValues = { note: checkIn.note ?? "", photo: getRemoteImage(checkIn) };
-  const { form, submit, isEdited, isSubmitting, submitError } = useSchemaForm({
+  const { form, submitForm, isEdited, isSubmitting, submitError } = useSchemaForm({
     schema: formSchema,
     defaultValues,
     onSubmit: async ({ note, photo }) => {
@@ -56,7 +56,7 @@ const EditCheckInSheet = ({ checkIn }: { checkIn: CheckInEntry }) => {
         isLoading={isSubmitting}
         error={submitError}
         uploadProgress={progress}
-        onPress={submit}
+        onPress={submitForm}
       />
     </Sheet>
   );

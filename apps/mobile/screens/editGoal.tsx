@@ -45,7 +45,7 @@ const EditGoalForm = ({ goal }: { goal: Goal }) => {
   const currentStart = getStartChoice(goal, today);
   const updateGoal = useApiWrite("updateGoal", ["goals"]);
   const finishScreen = useFinishScreen();
-  const { form, submit, isEdited, isSubmitting, submitError } = useSchemaForm({
+  const { form, submitForm, isEdited, isSubmitting, submitError } = useSchemaForm({
     schema: formSchema,
     defaultValues: {
       title: goal.title,
@@ -67,7 +67,12 @@ const EditGoalForm = ({ goal }: { goal: Goal }) => {
     <Screen
       title="Edit goal"
       footer={
-        <SubmitButton label="Save" isLoading={isSubmitting} error={submitError} onPress={submit} />
+        <SubmitButton
+          label="Save"
+          isLoading={isSubmitting}
+          error={submitError}
+          onPress={submitForm}
+        />
       }
     >
       <form.Field name="title">

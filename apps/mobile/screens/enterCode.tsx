@@ -15,7 +15,7 @@ export const EnterCodeScreen = ({ route }: ScreenProps<"EnterCode">) => {
   const { couple } = useHome();
   const joinCouple = useApiWrite("joinCouple", ["couple"]);
   const finishScreen = useFinishScreen();
-  const { form, submit, isSubmitting, submitError } = useSchemaForm({
+  const { form, submitForm, isSubmitting, submitError } = useSchemaForm({
     schema: routes.joinCouple.body,
     defaultValues: { code: route.params?.code ?? "" },
     onSubmit: async (body) => {
@@ -28,7 +28,7 @@ export const EnterCodeScreen = ({ route }: ScreenProps<"EnterCode">) => {
     <Screen
       title="Enter your partner's code"
       description="They'll find it in their app."
-      footer={<Button label="Join" isLoading={isSubmitting} onPress={submit} />}
+      footer={<Button label="Join" isLoading={isSubmitting} onPress={submitForm} />}
     >
       <form.Field name="code">
         {(field) => (
@@ -36,7 +36,7 @@ export const EnterCodeScreen = ({ route }: ScreenProps<"EnterCode">) => {
             label="Invite code"
             type="alphanumeric"
             length={INVITE_CODE_LENGTH}
-            onFilled={submit}
+            onFilled={submitForm}
             submitError={submitError}
             {...getTextFieldProps(field)}
           />

@@ -71,7 +71,7 @@ const Reveal = ({ gift }: { gift: ReadableGift }) => {
   const giver = usePerson(gift.giverId);
   const withMembership = useMemberAction();
   const markOpened = useMarkGiftOpened();
-  const { phase, progress, unwrap } = useUnwrapping(gift.status === "opened");
+  const { phase, progress, unwrapGift } = useUnwrapping(gift.status === "opened");
   const image = getRemoteImage(gift);
   const [isImageLoaded, setIsImageLoaded] = useState(false);
   const isContentShown = phase === "open" && (!image || isImageLoaded);
@@ -90,7 +90,7 @@ const Reveal = ({ gift }: { gift: ReadableGift }) => {
             icon="gift"
             label="Unwrap"
             disabled={phase === "unwrapping"}
-            onPress={withMembership(unwrap)}
+            onPress={withMembership(unwrapGift)}
           />
         )
       }
@@ -106,7 +106,7 @@ const Reveal = ({ gift }: { gift: ReadableGift }) => {
           aria-hidden
           tabIndex={-1}
           disabled={phase === "unwrapping"}
-          onPress={withMembership(unwrap)}
+          onPress={withMembership(unwrapGift)}
           style={{ height: GIFT_BOX_AREA_HEIGHT }}
         />
       )}

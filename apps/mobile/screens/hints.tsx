@@ -25,7 +25,7 @@ const answerSchema = z.object({ text: hintTextSchema.refine(Boolean, "Write a hi
 const HintAnswerForm = ({ gift }: { gift: Gift }) => {
   const withMembership = useMemberAction();
   const sendMessage = useSendMessage();
-  const { form, submit, isEdited, isSubmitting, submitError } = useSchemaForm({
+  const { form, submitForm, isEdited, isSubmitting, submitError } = useSchemaForm({
     schema: answerSchema,
     defaultValues: { text: "" },
     resetsOnSuccess: true,
@@ -42,7 +42,7 @@ const HintAnswerForm = ({ gift }: { gift: Gift }) => {
             placeholder="Don't give it all away"
             limit={TEXT_LIMITS.hint}
             returnKeyType="send"
-            onSubmitEditing={withMembership(submit)}
+            onSubmitEditing={withMembership(submitForm)}
             {...getTextFieldProps(field)}
           />
         )}
@@ -51,7 +51,7 @@ const HintAnswerForm = ({ gift }: { gift: Gift }) => {
         label="Send hint"
         isLoading={isSubmitting}
         error={submitError}
-        onPress={withMembership(submit)}
+        onPress={withMembership(submitForm)}
       />
     </>
   );

@@ -24,7 +24,7 @@ const JoinGoalForm = ({ goal }: { goal: Goal }) => {
   const [id] = useState(createId);
   const joinGoal = useApiWrite("joinGoal", ["goals", "gifts"]);
   const finishScreen = useFinishScreen();
-  const { form, submit, isSubmitting, submitError } = useSchemaForm({
+  const { form, submitForm, isSubmitting, submitError } = useSchemaForm({
     schema: formSchema,
     defaultValues: { weeklyTarget: goal.weeklyTarget, start: "nextMonday" },
     onSubmit: async (fields) => {
@@ -32,7 +32,7 @@ const JoinGoalForm = ({ goal }: { goal: Goal }) => {
       finishScreen(RETURN_TO_ROOT);
     },
   });
-  const confirmAndSubmit = useDraftReplacement(submit);
+  const confirmAndSubmit = useDraftReplacement(submitForm);
   const partnerName = usePartnerName();
 
   return (

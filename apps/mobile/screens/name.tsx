@@ -21,7 +21,7 @@ export const NameScreen = ({ route }: ScreenProps<"Name" | "EditName">) => {
   const updateProfile = useUpdateProfile();
   const finishScreen = useFinishScreen();
   const confirmSignOut = useSignOut();
-  const { form, submit, isSubmitting, submitError } = useSchemaForm({
+  const { form, submitForm, isSubmitting, submitError } = useSchemaForm({
     schema: formSchema,
     defaultValues: { displayName: useHome().me.displayName ?? "" },
     onSubmit: async ({ displayName }) => {
@@ -40,7 +40,7 @@ export const NameScreen = ({ route }: ScreenProps<"Name" | "EditName">) => {
           label={isEditing ? "Save" : "Continue"}
           isLoading={isSubmitting}
           error={submitError}
-          onPress={submit}
+          onPress={submitForm}
         />
       }
     >
@@ -52,7 +52,7 @@ export const NameScreen = ({ route }: ScreenProps<"Name" | "EditName">) => {
             autoComplete="given-name"
             autoCapitalize="words"
             returnKeyType="done"
-            onSubmitEditing={submit}
+            onSubmitEditing={submitForm}
             {...getTextFieldProps(field)}
           />
         )}

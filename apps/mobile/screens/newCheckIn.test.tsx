@@ -10,7 +10,7 @@ import {
   saveCheckInWithPhoto,
   setAppState,
   setOnline,
-  tap,
+  tapControl,
   typeText,
 } from "@bothways/test/phone/app";
 import {
@@ -43,19 +43,19 @@ describe.each([
 ])("with the %s denied", (permission, buttonName, explanation) => {
   beforeEach(async () => {
     device.deniedPermissions.add(permission);
-    await tap("Check in");
-    await tap(buttonName);
+    await tapControl("Check in");
+    await tapControl(buttonName);
   });
 
   test("the sheet explains why and links to the system settings", async () => {
-    await tap("Open settings");
+    await tapControl("Open settings");
 
     expect(screen.getByText(explanation)).toBeOnTheScreen();
     expect(Linking.openSettings).toHaveBeenCalledTimes(1);
   });
 
   test("the check-in saves without a photo", async () => {
-    await tap(SAVE_LABEL);
+    await tapControl(SAVE_LABEL);
 
     expect(server.database.checkIns).toMatchObject([{ photoKey: null }]);
   });
@@ -63,8 +63,8 @@ describe.each([
 
 test("a camera that needs storage access, as before Android 10, explains a denial", async () => {
   device.deniedPermissions.add("legacyStorage");
-  await tap("Check in");
-  await tap("Camera");
+  await tapControl("Check in");
+  await tapControl("Camera");
 
   expect(screen.getByRole("link", { name: "Open settings" })).toBeOnTheScreen();
 });
@@ -92,15 +92,15 @@ describe("a picked photo", () => {
 
   test("that cannot be decoded is refused with the reason", async () => {
     device.nextPhoto.format = "text";
-    await tap("Check in");
-    await tap("Library");
+    await tapControl("Check in");
+    await tapControl("Library");
 
     expect(screen.getByRole("alert")).toHaveTextContent(/couldn't be opened as a picture/);
   });
 
   test("leaves no decoded image in native memory", async () => {
-    await tap("Check in");
-    await tap("Camera");
+    await tapControl("Check in");
+    await tapControl("Camera");
 
     expect(screen.getByLabelText("Your photo")).toBeOnTheScreen();
     expect(device.unreleasedNativeObjects.size).toBe(0);
@@ -174,10 +174,10 @@ describe("a check-in with a photo, saved offline,", () => {
 test("two check-ins get different ids with no global crypto", async () => {
   expect(globalThis.crypto).toBeUndefined();
 
-  await tap("Check in");
-  await tap(SAVE_LABEL);
-  await tap("Check in");
-  await tap(SAVE_LABEL);
+  await tapControl("Check in");
+  await tapControl(SAVE_LABEL);
+  await tapControl("Check in");
+  await tapControl(SAVE_LABEL);
 
   expect(new Set(server.database.checkIns.map(({ id }) => id)).size).toBe(2);
 });
@@ -186,10 +186,10 @@ describe("after the app is killed behind the camera", () => {
   beforeEach(async () => {
     device.pendingPhoto = device.nextPhoto;
     device.nextPhoto = null;
-    await tap("Doing it now");
-    await tap("Finish");
+    await tapControl("Doing it now");
+    await tapControl("Finish");
     await typeText("Note", "Five cold kilometres");
-    await tap("Camera");
+    await tapControl("Camera");
     jest.setSystemTime(new Date("2027-01-13T10:25:30"));
     await restartApp();
   });
@@ -199,13 +199,13 @@ describe("after the app is killed behind the camera", () => {
   });
 
   test("the timer is still running", async () => {
-    await tap("Close");
+    await tapControl("Close");
 
     expect(screen.getByText(/^Now 25:/)).toBeOnTheScreen();
   });
 
   test("the photo that was being taken is sent with the check-in", async () => {
-    await tap(SAVE_LABEL);
+    await tapControl(SAVE_LABEL);
 
     expect(JSON.parse(getUploadedPhoto())).toMatchObject({ subject: "sunrise", width: 1600 });
   });
@@ -213,13 +213,13 @@ describe("after the app is killed behind the camera", () => {
 
 describe("with a full disk", () => {
   beforeEach(async () => {
-    await tap("Check in");
+    await tapControl("Check in");
     device.isDiskFull = true;
   });
 
   test("saving reports it and keeps the sheet and its note", async () => {
     await typeText("Note", "Hill sprints");
-    await tap(SAVE_LABEL);
+    await tapControl(SAVE_LABEL);
 
     expect(screen.getByRole("alert")).toHaveTextContent(FULL_DISK_MESSAGE);
     expect(screen.getByLabelText("Note")).toHaveDisplayValue("Hill sprints");
@@ -227,17 +227,17 @@ describe("with a full disk", () => {
   });
 
   test("compressing a photo reports it, and does not blame the picture", async () => {
-    await tap("Library");
+    await tapControl("Library");
 
     expect(screen.getByRole("alert")).toHaveTextContent(FULL_DISK_MESSAGE);
   });
 });
 
 test("the native time picker backdates a check-in in the phone's time zone", async () => {
-  await tap("Check in");
-  await tap("Yesterday");
+  await tapControl("Check in");
+  await tapControl("Yesterday");
   await pickDateTime("Time", "2001-01-10T21:15");
-  await tap(SAVE_LABEL);
+  await tapControl(SAVE_LABEL);
 
   expect(server.database.checkIns).toMatchObject([
     { at: new Date("2027-01-13T02:15Z"), localDate: "2027-01-12" },

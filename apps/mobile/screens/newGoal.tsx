@@ -58,7 +58,7 @@ export const NewGoalScreen = ({ route }: ScreenProps<"FirstGoal" | "NewGoal">) =
   const [id] = useState(createId);
   const createGoal = useApiWrite("createGoal", ["goals", "gifts"]);
   const finishScreen = useFinishScreen();
-  const { form, submit, isEdited, isSubmitting, submitError } = useSchemaForm({
+  const { form, submitForm, isEdited, isSubmitting, submitError } = useSchemaForm({
     schema: goalFieldsSchema,
     // A goal ends on a Monday, and going again that day should not leave a week empty.
     defaultValues: {
@@ -72,7 +72,7 @@ export const NewGoalScreen = ({ route }: ScreenProps<"FirstGoal" | "NewGoal">) =
       if (!isFirstGoal) finishScreen(needsGift ? StackActions.replace("WrapGift") : RETURN_TO_ROOT);
     },
   });
-  const confirmAndSubmit = useDraftReplacement(submit);
+  const confirmAndSubmit = useDraftReplacement(submitForm);
   useDiscardGuard(isEdited);
 
   return (

@@ -17,7 +17,7 @@ const formSchema = z.object({ email: emailSchema });
 
 const EmailForm = () => {
   const { requestEmail } = useSignIn();
-  const { form, submit, isSubmitting, submitError } = useSchemaForm({
+  const { form, submitForm, isSubmitting, submitError } = useSchemaForm({
     schema: formSchema,
     defaultValues: { email: "" },
     onSubmit: ({ email }) => requestEmail(email),
@@ -34,7 +34,7 @@ const EmailForm = () => {
             autoCapitalize="none"
             autoCorrect={false}
             returnKeyType="send"
-            onSubmitEditing={submit}
+            onSubmitEditing={submitForm}
             {...getTextFieldProps(field)}
           />
         )}
@@ -43,7 +43,7 @@ const EmailForm = () => {
         label="Send me a sign-in link"
         isLoading={isSubmitting}
         error={submitError}
-        onPress={submit}
+        onPress={submitForm}
       />
     </View>
   );

@@ -27,11 +27,11 @@ export const useSchemaForm = <Values, Output>({
       mutate(schema.parse(value), { onSuccess: () => resetsOnSuccess && formApi.reset() }),
   });
 
-  const submit = () => {
+  const submitForm = () => {
     if (!isPending) void form.handleSubmit();
   };
   const isEdited = useStore(form.store, (state) => !state.isDefaultValue);
-  return { form, submit, isEdited, isSubmitting: isPending, submitError: error };
+  return { form, submitForm, isEdited, isSubmitting: isPending, submitError: error };
 };
 
 type TextFieldApi = {

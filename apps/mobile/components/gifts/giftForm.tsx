@@ -45,7 +45,7 @@ export const GiftForm = ({ gift, onSaved, onPostpone }: GiftFormProps) => {
   const isPickingPhoto = useIsPickingPhoto();
   const [page, setPage] = useState<"form" | "drawing" | "preview">("form");
   const [strokes, setStrokes] = useState<Stroke[]>([]);
-  const { form, submit, isEdited, isSubmitting, submitError, uploadProgress } = useGiftForm({
+  const { form, submitForm, isEdited, isSubmitting, submitError, uploadProgress } = useGiftForm({
     gift,
     onSaved,
   });
@@ -96,7 +96,7 @@ export const GiftForm = ({ gift, onSaved, onPostpone }: GiftFormProps) => {
           isLoading={isSubmitting}
           error={submitError}
           uploadProgress={uploadProgress}
-          onPress={submit}
+          onPress={submitForm}
         />
       }
     >

@@ -16,7 +16,7 @@ export const useUnwrapping = (startsOpen: boolean) => {
   );
   const progress = useSharedValue(startsOpen ? 1 : 0);
 
-  const unwrap = () => {
+  const unwrapGift = () => {
     setPhase("unwrapping");
     playCelebrationHaptic();
     const contentDelayMs = UNWRAP_DURATION_MS * CONTENT_SHOWN_PROGRESS;
@@ -31,5 +31,5 @@ export const useUnwrapping = (startsOpen: boolean) => {
       ),
     );
   };
-  return { phase, progress, unwrap };
+  return { phase, progress, unwrapGift };
 };

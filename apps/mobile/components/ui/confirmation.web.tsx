@@ -20,7 +20,7 @@ export const ConfirmationHost = () => {
   const confirmation = useStore(openConfirmation);
   if (!confirmation) return null;
 
-  const confirm = () => {
+  const handleConfirm = () => {
     closeConfirmation();
     confirmation.onConfirm();
   };
@@ -36,7 +36,7 @@ export const ConfirmationHost = () => {
             {confirmation.message}
           </Text>
           <Button variant="outline" label={confirmation.cancelLabel} onPress={closeConfirmation} />
-          <Button variant="destructive" label={confirmation.confirmLabel} onPress={confirm} />
+          <Button variant="destructive" label={confirmation.confirmLabel} onPress={handleConfirm} />
         </Card>
       </View>
     </Modal>

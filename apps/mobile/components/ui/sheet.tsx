@@ -35,14 +35,14 @@ export const Sheet = ({ title, description, hasUnsavedInput = false, children }:
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const animationConfigs = useBottomSheetTimingConfigs({ duration: MOTION_DURATION_MS });
-  const dismiss = () => navigation.goBack();
+  const dismissSheet = () => navigation.goBack();
 
   return (
-    <SheetDialog label={title} onDismiss={dismiss}>
+    <SheetDialog label={title} onDismiss={dismissSheet}>
       <Pressable
         aria-hidden
         tabIndex={-1}
-        onPress={dismiss}
+        onPress={dismissSheet}
         className="absolute inset-0 bg-black/50 web:outline-none"
       />
       <View pointerEvents="box-none" className="w-full max-w-column flex-1 self-center">
@@ -58,7 +58,7 @@ export const Sheet = ({ title, description, hasUnsavedInput = false, children }:
           enablePanDownToClose={!hasUnsavedInput}
           keyboardBlurBehavior="restore"
           topInset={insets.top + MIN_BACKDROP_HEIGHT}
-          onClose={dismiss}
+          onClose={dismissSheet}
         >
           <BottomSheetScrollView keyboardShouldPersistTaps="handled">
             <View className="gap-4 p-4" style={{ marginBottom: insets.bottom }}>
@@ -69,7 +69,7 @@ export const Sheet = ({ title, description, hasUnsavedInput = false, children }:
                   </Text>
                   {description ? <Text variant="description">{description}</Text> : null}
                 </View>
-                <IconButton icon="x" label="Close" onPress={dismiss} className="-mr-2" />
+                <IconButton icon="x" label="Close" onPress={dismissSheet} className="-mr-2" />
               </View>
               <IsInSheetContext value>{children}</IsInSheetContext>
             </View>

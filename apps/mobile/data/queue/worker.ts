@@ -33,7 +33,7 @@ export const createWorker = (processNext: () => Promise<boolean>) => {
     );
   };
 
-  const drain = async () => {
+  const processAll = async () => {
     isRunning = true;
     clearTimeout(retryTimer);
     try {
@@ -53,7 +53,7 @@ export const createWorker = (processNext: () => Promise<boolean>) => {
   /** Starts now, cutting a back-off short. A delay from `Retry-After` is never cut short. */
   const wake = () => {
     wasWoken = true;
-    if (!isRunning && !isRateLimited) void drain();
+    if (!isRunning && !isRateLimited) void processAll();
   };
 
   return {

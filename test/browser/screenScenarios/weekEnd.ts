@@ -1,28 +1,28 @@
 import { openTab, tapButton } from "../support/phone";
 import { createEstablishedCouple } from "./establishedCouple";
-import type { Tour } from "./tour";
+import type { ScreenScenario } from "./scenario";
 
-export const tourWeekEnd: Tour = async ({ server, openPhone, inspect }) => {
+export const visitWeekEndScreens: ScreenScenario = async ({ server, openPhone, inspectScreen }) => {
   const user = await createEstablishedCouple(server);
   await server.setTime("2027-01-18T08:00:00Z");
   const page = await openPhone({ user });
-  await inspect(page, "gift-wrapped", "1 of 1 week met");
+  await inspectScreen(page, "gift-wrapped", "1 of 1 week met");
   await tapButton(page, "Unwrap");
-  await inspect(page, "gift-open", "Dinner is on me");
+  await inspectScreen(page, "gift-open", "Dinner is on me");
   await tapButton(page, "Back");
-  await inspect(page, "us-goal-ended", "You saw it through");
+  await inspectScreen(page, "us-goal-ended", "You saw it through");
 
   await openTab(page, "Recaps");
-  await inspect(page, "recaps", "You made it");
+  await inspectScreen(page, "recaps", "You made it");
   await tapButton(page, /You made it/);
-  await inspect(page, "recap", "Between you");
+  await inspectScreen(page, "recap", "Between you");
   await tapButton(page, "Back");
   await tapButton(page, "Our story");
-  await inspect(page, "story", "Past goals");
+  await inspectScreen(page, "story", "Past goals");
   await tapButton(page, "Back");
 
   await openTab(page, "Settings");
-  await inspect(page, "settings", "follows your phone");
+  await inspectScreen(page, "settings", "follows your phone");
   await user.callRoute("updateMe", {
     body: {
       reminder: { weekdays: [0, 2], time: "18:00" },
@@ -37,9 +37,9 @@ export const tourWeekEnd: Tour = async ({ server, openPhone, inspect }) => {
     [/^Delete/, "delete-account", "Store billing"],
   ] as const) {
     await tapButton(page, button);
-    await inspect(page, name, visibleText);
+    await inspectScreen(page, name, visibleText);
     await tapButton(page, "Back");
   }
   await tapButton(page, "Sign out");
-  await inspect(page, "confirmation", "Stay signed in");
+  await inspectScreen(page, "confirmation", "Stay signed in");
 };

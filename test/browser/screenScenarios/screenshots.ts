@@ -9,7 +9,7 @@ const DEFAULT_VARIANT = {
   fontSize: "100%",
 } as const;
 
-// The default comes last, so the tour continues in it.
+// The default comes last, so the scenario continues in it.
 const VARIANTS = {
   dark: { ...DEFAULT_VARIANT, colorScheme: "dark" },
   narrow: { ...DEFAULT_VARIANT, width: 320, height: 640 },

@@ -3,7 +3,7 @@ import { randomUUID } from "node:crypto";
 import { uploadImage } from "../../server/images";
 import { createCheckIn, createGoal, createPairedCouple, wrapGift } from "../../server/scenarios";
 import type { DevServer } from "../support/devServer";
-import { LONGEST_NAMES, LONGEST_TITLE, RIGHT_TO_LEFT_NOTE } from "./tour";
+import { LONGEST_NAMES, LONGEST_TITLE, RIGHT_TO_LEFT_NOTE } from "./scenario";
 
 /** A couple in their first week, in different zones. Alex's goal lasts one week and is met; Sam's lasts twelve. */
 export const createEstablishedCouple = async (server: DevServer) => {

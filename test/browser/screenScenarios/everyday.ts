@@ -1,10 +1,14 @@
 import { openTab, selectOption, tapButton } from "../support/phone";
 import { createEstablishedCouple } from "./establishedCouple";
-import type { Tour } from "./tour";
+import type { ScreenScenario } from "./scenario";
 
-export const tourEveryday: Tour = async ({ server, openPhone, inspect }) => {
+export const visitEverydayScreens: ScreenScenario = async ({
+  server,
+  openPhone,
+  inspectScreen,
+}) => {
   const page = await openPhone({ user: await createEstablishedCouple(server) });
-  await inspect(page, "us", "Week met");
+  await inspectScreen(page, "us", "Week met");
 
   for (const [button, name, visibleText, exitButton] of [
     [/^Messages/, "messages", "It involves a train", "Back"],
@@ -16,26 +20,26 @@ export const tourEveryday: Tour = async ({ server, openPhone, inspect }) => {
     ["Send a picture", "picture", "Send picture", "Close"],
   ] as const) {
     await tapButton(page, button);
-    await inspect(page, name, visibleText);
+    await inspectScreen(page, name, visibleText);
     await tapButton(page, exitButton);
   }
 
   await tapButton(page, "Your gift is wrapped");
-  await inspect(page, "gift", "Only you can see it");
+  await inspectScreen(page, "gift", "Only you can see it");
   await tapButton(page, "Change the gift");
-  await inspect(page, "edit-gift", "Change your gift");
+  await inspectScreen(page, "edit-gift", "Change your gift");
   await tapButton(page, "Back");
   await tapButton(page, "See the hints");
-  await inspect(page, "answer-hint", "It involves a train");
+  await inspectScreen(page, "answer-hint", "It involves a train");
   await tapButton(page, "Back");
   await tapButton(page, "Back");
 
   await openTab(page, "History");
-  await inspect(page, "history", "Wednesday");
+  await inspectScreen(page, "history", "Wednesday");
   await tapButton(page, /^You /);
-  await inspect(page, "check-in", "Delete check-in");
+  await inspectScreen(page, "check-in", "Delete check-in");
   await tapButton(page, "Edit note or photo");
-  await inspect(page, "edit-check-in", "Edit check-in");
+  await inspectScreen(page, "edit-check-in", "Edit check-in");
   await tapButton(page, "Close");
   await tapButton(page, "Back");
 
@@ -43,8 +47,8 @@ export const tourEveryday: Tour = async ({ server, openPhone, inspect }) => {
   await page.context().setOffline(true);
   await tapButton(page, "Check in");
   await selectOption(page, "Yesterday");
-  await inspect(page, "check-in-sheet", "Up to 24 hours ago");
+  await inspectScreen(page, "check-in-sheet", "Up to 24 hours ago");
   await tapButton(page, /^Check in and tell/);
   await tapButton(page, "Doing it now");
-  await inspect(page, "us-offline", "will send when you're back");
+  await inspectScreen(page, "us-offline", "will send when you're back");
 };
