@@ -1,6 +1,6 @@
 import { expect } from "@playwright/test";
 
-import { createCoupleWithGoal, wrapGift } from "../server/scenarios";
+import { createCoupleWithGoal, createGoal, wrapGift } from "../server/scenarios";
 import { test } from "./support/fixtures";
 import { getButton, getCard, getDialog, getHeading, getImage, getText } from "./support/locators";
 import { openTab, selectOption, tapButton } from "./support/phone";
@@ -86,6 +86,21 @@ test("a check-in for Sunday, made on Monday, completes a goal that had no met we
   openPhone,
 }) => {
   const { alex } = await createCoupleWithGoal(server, { weeklyTarget: 1, lengthWeeks: 1 });
+  await server.setTime("2027-01-18T09:00:00Z");
+  const page = await openPhone({ user: alex });
+
+  await tapButton(page, "Add a check-in for yesterday");
+  await tapButton(page, "Check in and tell Sam");
+
+  await expect(getHeading(page, "Sam wrapped this for you")).toBeVisible();
+});
+
+test("a goal's last Sunday can still be added once the next goal has started", async ({
+  server,
+  openPhone,
+}) => {
+  const { alex } = await createCoupleWithGoal(server, { weeklyTarget: 1, lengthWeeks: 1 });
+  await createGoal(alex, { title: "Swim" });
   await server.setTime("2027-01-18T09:00:00Z");
   const page = await openPhone({ user: alex });
 

@@ -61,12 +61,13 @@ export const readHandlers: Handlers = {
   getClientConfig: ({ config }) => config,
   getHome: (context, { query: { pendingCheckInIds = [] } }) => {
     const { database, viewer: me } = context;
-    const latestGoal = listGoals(context).find(({ ownerId }) => ownerId === me.id);
+
     const partnerCheckIn = listCheckIns(context).find(({ userId }) => userId !== me.id);
     const records = {
       ...loadCurrentRecords(database, me),
       me,
-      lastEndedGoal: latestGoal?.endedAt ? latestGoal : null,
+      lastEndedGoal:
+        listGoals(context).find(({ ownerId, endedAt }) => ownerId === me.id && endedAt) ?? null,
       partnerLatestCheckIn: partnerCheckIn ? loadCheckInDetails(context, partnerCheckIn) : null,
       latestUnreadMessage:
         listMessages(context).find(({ toId, isRead }) => toId === me.id && !isRead) ?? null,

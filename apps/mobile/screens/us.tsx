@@ -11,6 +11,7 @@ import { RefusedItemCard } from "@/components/queue/refusedItemCard";
 import { PushDeniedBanner } from "@/components/settings/pushDeniedBanner";
 import { Screen } from "@/components/ui/screen";
 import { NextGiftButton, UnlockedGiftCard } from "@/components/us/giftPrompts";
+import { LateCheckInButton } from "@/components/us/lateCheckInButton";
 import { NoGoalCard } from "@/components/us/noGoalCard";
 import { OwnGoalCard } from "@/components/us/ownGoalCard";
 import { PartnerCards } from "@/components/us/partnerCards";
@@ -47,7 +48,7 @@ const useInterruptedCheckIn = () => {
 };
 
 export const UsScreen = () => {
-  const { me, partner, couple, latestUnreadMessage } = useHome();
+  const { me, partner, couple, lastEndedGoal, latestUnreadMessage } = useHome();
   const { activeGoal, draft } = useCurrentGoals(me.id);
   const goal = activeGoal ?? draft;
   const today = useToday();
@@ -68,6 +69,7 @@ export const UsScreen = () => {
       <RefusedItemCard />
       <UnlockedGiftCard />
       {goal ? <OwnGoalCard goal={goal} /> : <NoGoalCard />}
+      {goal && lastEndedGoal && <LateCheckInButton goal={lastEndedGoal} />}
       {partner && <PartnerCards partner={partner} />}
       {activeGoal && draft && <OwnGoalCard goal={draft} />}
       {couple && !partner && <InviteCard couple={couple} />}

@@ -48,7 +48,7 @@ export const NextGiftButton = () => {
       />
     );
   }
-  // Just after a split is no time to suggest one.
+  // Hidden after a split, which is when `hasHistory` is true and `partner` is null.
   if (!partner && hasHistory) return null;
   // A goal that has no gift already asks for one on its own card.
   if (partnerGoals.some((goal) => !gifts.some((gift) => gift.goalId === goal.id))) return null;

@@ -17,7 +17,7 @@ import { LiveBadge } from "./liveBadge";
 import { WaitingStatus } from "./waitingStatus";
 import { WeekCelebration } from "./weekCelebration";
 
-/** The one badge that matters most just now. */
+/** Shows the badge with the highest priority: live, pending, met, then rest. */
 const StatusBadge = ({ goal, week }: { goal: Goal; week: Week | undefined }) => {
   const { hue } = usePerson(goal.ownerId);
   const liveSession = useLiveSession(goal);
@@ -35,9 +35,9 @@ const StatusBadge = ({ goal, week }: { goal: Goal; week: Week | undefined }) => 
 const usePartnerTime = (ownerId: string) => {
   const { partner } = useHome();
   const now = useNow();
-  const isElsewhere =
+  const hasDifferentOffset =
     partner?.id === ownerId && partner.utcOffsetMinutes !== -now.getTimezoneOffset();
-  return isElsewhere ? getTimeAtOffset(now, partner.utcOffsetMinutes) : null;
+  return hasDifferentOffset ? getTimeAtOffset(now, partner.utcOffsetMinutes) : null;
 };
 
 /** A current goal's title, this week's days, and its weeks. */

@@ -1,13 +1,8 @@
 import type { Goal } from "@bothways/core/contract/goals";
-import { getEarliestCheckInTime } from "@bothways/core/rules/clientTime";
-import { findWeekByDate } from "@bothways/core/rules/weekProgress";
 import { useNavigation } from "@react-navigation/native";
 
-import { useAccount, useHome } from "@/data/contexts";
-import { useNow } from "@/data/hooks/time";
-import { getDeviceDate } from "@/lib/formatDates";
+import { useHome } from "@/data/contexts";
 
-import { suggestYesterday } from "../checkIns/whenField";
 import { GoAgainButton } from "../goals/goAgainButton";
 import { GoalHeader } from "../goals/goalHeader";
 import { WeekCells } from "../goals/weekCells";
@@ -18,37 +13,12 @@ import { ButtonPair } from "../ui/buttonPair";
 import { Card } from "../ui/card";
 import { EmptyState } from "../ui/emptyState";
 import { Text } from "../ui/text";
+import { LateCheckInButton } from "./lateCheckInButton";
 
 const describeEnding = (goal: Goal) => {
   if (goal.status === "completed") return "You saw it through. What's next?";
   if (goal.abandonReason !== "noWeekMet") return "Ready when you are.";
   return `This one didn't fit, and that's all right. ${goal.weeklyTarget > 1 ? "A smaller target might." : "Another time, or another goal."}`;
-};
-
-/** On the Monday after a goal ran out, Sunday is still within reach of a backdated check-in. */
-const canStillCheckIn = (goal: Goal, now: Date) =>
-  (goal.status === "completed" || goal.abandonReason === "noWeekMet") &&
-  findWeekByDate(goal, getDeviceDate(getEarliestCheckInTime(now))) !== undefined;
-
-const LateCheckInButton = ({ goal }: { goal: Goal }) => {
-  const navigation = useNavigation();
-  const withMembership = useMemberAction();
-  const { checkInDraft } = useAccount();
-  const now = useNow();
-  if (!canStillCheckIn(goal, now)) return null;
-
-  const openSheet = () => {
-    void checkInDraft.update({ backdatedTo: suggestYesterday(now) });
-    navigation.navigate("NewCheckIn", { goalId: goal.id });
-  };
-  return (
-    <Button
-      variant="ghost"
-      label="Add a check-in for yesterday"
-      onPress={withMembership(openSheet)}
-      className="-my-1"
-    />
-  );
 };
 
 export const NoGoalCard = () => {

@@ -1,4 +1,5 @@
 import { ApiError } from "@bothways/core/errors";
+import { getEarliestCheckInTime } from "@bothways/core/rules/clientTime";
 import { toHomeView } from "@bothways/core/views/home";
 import { loadHome } from "@bothways/db/sql/loadHome";
 
@@ -6,11 +7,11 @@ import type { RouteHandlers } from "../http/handlers";
 
 export const homeHandlers = {
   getHome: async (context, { query }) => {
-    const records = await loadHome(
-      context.database.manager,
-      context.viewer.id,
-      query.pendingCheckInIds ?? [],
-    );
+    const records = await loadHome(context.database.manager, {
+      userId: context.viewer.id,
+      pendingCheckInIds: query.pendingCheckInIds ?? [],
+      goalEndedAfter: getEarliestCheckInTime(context.now),
+    });
     if (!records) throw new ApiError("signInRequired");
     return toHomeView(records, context);
   },

@@ -21,7 +21,7 @@ const homeSchema = z.object({
   /** The couple's wrapped and unlocked gifts, oldest first. */
   gifts: z.array(giftSchema),
   liveSessions: z.array(liveSessionSchema),
-  /** The viewer's most recently ended goal. Null while they have an active or draft goal. */
+  /** The viewer's most recently ended goal, while they have no other or a check-in can be backdated to it. */
   lastEndedGoal: goalSchema.nullable(),
   partnerLatestCheckIn: checkInSchema.nullable(),
   latestUnreadMessage: messageSchema.nullable(),

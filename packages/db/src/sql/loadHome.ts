@@ -11,8 +11,10 @@ const LOAD_HOME_SQL = `
       SELECT ${GOAL_WITH_WEEKS_SQL} FROM (
         SELECT * FROM goals
         WHERE "ownerId" = me.id AND "abandonReason" IS DISTINCT FROM 'draftDiscarded'
-          AND NOT EXISTS (SELECT FROM goals WHERE "ownerId" = me.id AND "endedAt" IS NULL)
-        ORDER BY "createdAt" DESC LIMIT 1) g) goal) AS "lastEndedGoal",
+          AND "endedAt" IS NOT NULL
+        ORDER BY "createdAt" DESC LIMIT 1) g
+      WHERE g."endedAt" > $3
+        OR NOT EXISTS (SELECT FROM goals WHERE "ownerId" = me.id AND "endedAt" IS NULL)) goal) AS "lastEndedGoal",
     (SELECT json_build_object(
         'checkIn', k,
         'goal', (SELECT json_build_object('title', title, 'emoji', emoji) FROM goals WHERE id = k."goalId"),
@@ -38,12 +40,16 @@ const LOAD_HOME_SQL = `
 /** Loads the candidate records of the home view in one snapshot. The view decides which are visible. */
 export const loadHome = async (
   manager: EntityManager,
-  userId: string,
-  pendingCheckInIds: string[],
+  {
+    userId,
+    pendingCheckInIds,
+    goalEndedAfter,
+  }: { userId: string; pendingCheckInIds: string[]; goalEndedAfter: Date },
 ) => {
   const [records] = await runStatement<HomeRecords>(manager, LOAD_HOME_SQL, [
     userId,
     JSON.stringify(pendingCheckInIds),
+    goalEndedAfter,
   ]);
   return reviveInstants(records);
 };
