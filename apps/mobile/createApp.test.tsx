@@ -24,7 +24,13 @@ import {
   createActiveCouple,
   meetWeeklyTarget,
 } from "@bothways/test/phone/scenarios";
-import { createTestPush, PUSH_TOKEN } from "@bothways/test/phone/services";
+import {
+  createTestPush,
+  PUSH_TOKEN,
+  createYearlyReceipt,
+  testMembership,
+} from "@bothways/test/phone/services";
+import { createReceipt } from "@bothways/test/standIns/receipts";
 import { beforeEach, describe, expect, jest, test } from "@jest/globals";
 import { screen } from "@testing-library/react-native";
 import { Linking, Platform } from "react-native";
@@ -91,6 +97,22 @@ describe("a tapped notice", () => {
 
     expect(getFocusedRouteName()).toBe("UsTab");
   });
+});
+
+test("a payer's renewal is sent even while their partner owns the membership", async () => {
+  const renewalExpiry = new Date("2029-01-01");
+  await launchSignedIn(alex, {
+    membership: { ...testMembership, restore: async () => createYearlyReceipt() },
+  });
+  await tapControl(/^Settings/);
+  await tapControl(/^Membership/);
+  await tapControl("Restore a purchase");
+  server.database.couples[0].membershipOwnerId = sam.id;
+
+  const status = async () => ({ receipt: createReceipt(renewalExpiry), managementUrl: null });
+  await restartApp({ membership: { ...testMembership, status } });
+
+  expect(server.database.couples[0].membershipExpiresAt).toEqual(renewalExpiry);
 });
 
 describe("an app that was handed", () => {

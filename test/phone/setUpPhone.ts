@@ -32,7 +32,10 @@ jest.mock("expo-crypto", () => ({ getRandomValues: require("node:crypto").random
 Object.assign(NativeModules, datePickerDialogs);
 
 // FlashList renders nothing until native code has measured it.
-jest.mock("@shopify/flash-list", () => ({ FlashList: require("react-native").FlatList }));
+jest.mock("@shopify/flash-list", () => ({
+  FlashList: require("react-native").FlatList,
+  useFlashListContext: () => undefined,
+}));
 
 // These libraries publish their own mocks.
 jest.mock("@gorhom/bottom-sheet", () => ({

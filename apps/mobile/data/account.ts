@@ -1,3 +1,5 @@
+import { z } from "zod";
+
 import { ignoreError } from "@/lib/errors";
 import type { Credentials } from "@/lib/session";
 import { type KeyValueStorage, listKeys } from "@/lib/stores/keyValueStorage";
@@ -13,6 +15,8 @@ import { loadLiveTimer } from "./liveTimer";
 import { onboardingSchema } from "./onboarding";
 import { loadQueue } from "./queue/queue";
 import type { Services } from "./services";
+
+const purchasesSchema = z.object({ hasSentReceipt: z.boolean().default(false) });
 
 /** Loads everything that belongs to one signed-in user. Nothing in it is shared with another user. */
 export const loadAccount = async (services: Services, { userId, token }: Credentials) => {
@@ -58,10 +62,11 @@ export const loadAccount = async (services: Services, { userId, token }: Credent
       return persistence.flush();
     },
   });
-  const [liveTimer, checkInDraft, onboarding] = await Promise.all([
+  const [liveTimer, checkInDraft, onboarding, purchases] = await Promise.all([
     loadLiveTimer({ storage, key: `${keyPrefix}liveTimer`, api, cache }),
     loadCheckInDraft({ storage, key: `${keyPrefix}checkInDraft`, imageStore, queue }),
     loadPersistedStore({ storage, key: `${keyPrefix}onboarding`, schema: onboardingSchema }),
+    loadPersistedStore({ storage, key: `${keyPrefix}purchases`, schema: purchasesSchema }),
   ]);
 
   /** Stops all activity when the session ends. What is stored stays, for when the same user signs in again. */
@@ -111,6 +116,7 @@ export const loadAccount = async (services: Services, { userId, token }: Credent
     liveTimer,
     checkInDraft,
     onboarding,
+    purchases,
     signOut,
     deleteAccount,
     fetchHome: (signal?: AbortSignal) =>

@@ -8,13 +8,13 @@ const RETRY_INTERVAL_MS = 10_000;
 /** Sends what is waiting and refetches everything. */
 export const synchronizeAccount = ({ cache, liveTimer, queue }: Account) => {
   queue.resume();
-  liveTimer.resume();
+  liveTimer.retryEndedSessions();
   return cache.refresh();
 };
 
 /** A request can fail while the event stream stays open, and no reconnect then repeats it. */
 const retryFailedRequests = ({ cache, isOnline, liveTimer }: Account) => {
-  liveTimer.resume();
+  liveTimer.retryEndedSessions();
   if (isOnline.getState()) void cache.refetchFailedQueries();
   else if (!cache.isFetchingHome()) void cache.refresh();
 };
@@ -24,7 +24,7 @@ const checkConnection = ({ cache, isOnline }: Account) => {
   if (isOnline.getState() && !cache.isFetchingHome()) void cache.refresh([]);
 };
 
-/** Keeps the account in step with the server while the app is in use. Returns the disconnect function. */
+/** Keeps the account synchronized with the server while the app is in use. Returns the disconnect function. */
 export const connectAccount = (account: Account) =>
   runWhileActive(() => {
     void synchronizeAccount(account);

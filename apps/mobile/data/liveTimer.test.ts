@@ -35,7 +35,7 @@ test("a timer started offline sends no late notice", async () => {
   await liveTimer.start(session);
 
   phone.network.reconnect();
-  liveTimer.resume();
+  liveTimer.retryEndedSessions();
   liveTimer.end(session.id);
   await waitUntil(() => expect(liveTimer.getState().endedIds).toEqual([]));
 

@@ -69,12 +69,12 @@ export const loadLiveTimer = async ({ storage, key, api, cache }: LiveTimerDepen
   };
 
   /** Tells the server about ended sessions. On failure they stay in `endedIds` for the next call. */
-  const resume = () => void startRequest.then(sendEndedSessions).catch(ignoreError);
+  const retryEndedSessions = () => void startRequest.then(sendEndedSessions).catch(ignoreError);
 
   return {
     getState,
     subscribe,
-    resume,
+    retryEndedSessions,
     /** Starts the timer at once. Rejects, and stops it again, only if the server refuses. */
     start: (localSession: z.infer<typeof localSessionSchema>) => {
       void update({ localSession });
@@ -84,7 +84,7 @@ export const loadLiveTimer = async ({ storage, key, api, cache }: LiveTimerDepen
     },
     end: (id: string) => {
       void update({ localSession: null, endedIds: [...getState().endedIds, id] });
-      resume();
+      retryEndedSessions();
     },
   };
 };

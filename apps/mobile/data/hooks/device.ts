@@ -5,6 +5,7 @@ import { useEffect } from "react";
 
 import { getDeviceTimezone } from "@/lib/formatDates";
 import type { PushRegistration } from "@/lib/push";
+import { useStore } from "@/lib/stores/useStore";
 
 import { useAccount, useHome, useServices } from "../contexts";
 import { useClientConfig } from "./api";
@@ -26,11 +27,12 @@ export const usePushRegistration = (): PushRegistration | undefined => {
 
 /** Tells the server this phone's time zone and push token, and any renewal that the store has made. */
 export const useDeviceSync = () => {
-  const { api, liveTimer, queue } = useAccount();
+  const { api, liveTimer, purchases, queue } = useAccount();
   const { me, couple } = useHome();
   const updateProfile = useUpdateProfile();
   const registration = usePushRegistration();
   const pushToken = registration?.status === "registered" ? registration.token : undefined;
+  const isPayer = useStore(purchases).hasSentReceipt || couple?.membershipOwnerId === me.id;
   const receipt = useStoreStatus()?.receipt;
 
   useQuery({
@@ -45,11 +47,9 @@ export const useDeviceSync = () => {
 
   useQuery({
     queryKey: ["receiptSync", receipt],
-    // Only the owner's renewals are sent unasked, so another account on this phone cannot claim them.
+    // Only a payer's renewals are sent unasked, so another account on this phone cannot claim them.
     queryFn:
-      receipt && couple?.membershipOwnerId === me.id
-        ? () => api.request("confirmPurchase", { body: { receipt } })
-        : skipToken,
+      receipt && isPayer ? () => api.request("confirmPurchase", { body: { receipt } }) : skipToken,
   });
 
   // Whatever was answered with 402 waits for this.
@@ -57,6 +57,6 @@ export const useDeviceSync = () => {
   useEffect(() => {
     if (!membershipExpiresAt) return;
     queue.resume();
-    liveTimer.resume();
+    liveTimer.retryEndedSessions();
   }, [liveTimer, membershipExpiresAt, queue]);
 };
