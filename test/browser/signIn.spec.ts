@@ -101,3 +101,13 @@ test("a sign-in link opened while signed in has no effect after signing out", as
 
   await expect(getCard(page, "Your goal")).toBeVisible();
 });
+
+test("a code pasted after typed digits replaces them", async ({ server, openPhone }) => {
+  const page = await openPhone();
+  const { code } = await requestSignInMail(page, server);
+  await fillField(page, "Sign-in code", "12");
+
+  await page.keyboard.insertText(code);
+
+  await expect(getHeading(page, "What's your name?")).toBeVisible();
+});

@@ -17,8 +17,8 @@ import type { LocalImage } from "@/lib/localImage";
 import type { ScreenProps } from "@/navigation/routes";
 
 const NUDGE_SUGGESTIONS = [
-  { label: "You've got this" },
-  { label: "Today's a good day for it" },
+  { label: "You've got this." },
+  { label: "Today's a good day for it." },
   { label: "Want some company?" },
 ];
 
@@ -57,7 +57,7 @@ export const ComposeScreen = ({
       ) : (
         <Suggestions
           suggestions={NUDGE_SUGGESTIONS}
-          onSelect={({ label }) => form.setFieldValue("text", label)}
+          onSelect={({ label }) => form.setFieldValue("text", (text) => `${text} ${label}`.trim())}
         />
       )}
       <form.Field name="text">

@@ -103,6 +103,7 @@ const EditGoalForm = ({ goal }: { goal: Goal }) => {
         <Button
           variant="outline"
           label="Plan my next goal"
+          disabled={isEdited}
           onPress={() => navigation.navigate("NewGoal")}
           className="-mb-2"
         />

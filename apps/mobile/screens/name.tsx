@@ -3,6 +3,7 @@ import { z } from "zod";
 
 import { SubmitButton } from "@/components/form/submitButton";
 import { TextField } from "@/components/form/textField";
+import { useDiscardGuard } from "@/components/form/useDiscardGuard";
 import { useFinishScreen } from "@/components/form/useFinishScreen";
 import { getTextFieldProps, useSchemaForm } from "@/components/form/useSchemaForm";
 import { useSignOut } from "@/components/settings/useSignOut";
@@ -21,7 +22,7 @@ export const NameScreen = ({ route }: ScreenProps<"Name" | "EditName">) => {
   const updateProfile = useUpdateProfile();
   const finishScreen = useFinishScreen();
   const confirmSignOut = useSignOut();
-  const { form, submitForm, isSubmitting, submitError } = useSchemaForm({
+  const { form, submitForm, isEdited, isSubmitting, submitError } = useSchemaForm({
     schema: formSchema,
     defaultValues: { displayName: useHome().me.displayName ?? "" },
     onSubmit: async ({ displayName }) => {
@@ -29,6 +30,7 @@ export const NameScreen = ({ route }: ScreenProps<"Name" | "EditName">) => {
       if (isEditing) finishScreen();
     },
   });
+  useDiscardGuard(isEditing && isEdited);
 
   return (
     <Screen

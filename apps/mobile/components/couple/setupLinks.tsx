@@ -5,7 +5,7 @@ import { useHome } from "@/data/contexts";
 
 import { Button } from "../ui/button";
 
-/** What stays in reach before there are tabs: Settings, and any history that the user has. */
+/** Links shown before the tabs exist: Settings, and any history that the user has. */
 export const SetupLinks = () => {
   const navigation = useNavigation();
   const screens = useHome().hasHistory

@@ -38,7 +38,12 @@ export const CodeField = ({
   useEffect(() => inputRef.current?.setValue(value), [value]);
 
   const handleChangeText = (text: string) => {
-    const code = extractCode(text, { type, length });
+    // A whole code pasted after existing characters replaces them.
+    const addedCode = extractCode(text.startsWith(value) ? text.slice(value.length) : text, {
+      type,
+      length,
+    });
+    const code = addedCode.length === length ? addedCode : extractCode(text, { type, length });
     onChangeText(code);
     if (code.length === length && code !== value) onFilled();
   };

@@ -37,6 +37,12 @@ const GIFT_IDEAS = [
   { label: "No chores", text: "A whole weekend with no chores. They're all mine." },
 ];
 
+// The strokes of a drawing that was wrapped earlier are not kept, so it can only be replaced.
+const getDrawingLabel = (strokes: Stroke[], hasImage: boolean) => {
+  if (strokes.length > 0) return "Draw some more";
+  return hasImage ? "Draw a new one" : "Start drawing";
+};
+
 type GiftFormProps = { gift?: ReadableGift; onSaved: () => void; onPostpone?: () => void };
 
 export const GiftForm = ({ gift, onSaved, onPostpone }: GiftFormProps) => {
@@ -117,7 +123,7 @@ export const GiftForm = ({ gift, onSaved, onPostpone }: GiftFormProps) => {
           <Button
             variant="outline"
             icon="edit-2"
-            label={image ? "Draw some more" : "Start drawing"}
+            label={getDrawingLabel(strokes, image !== null)}
             onPress={() => setPage("drawing")}
             className="min-h-24 flex-1 flex-col"
           />

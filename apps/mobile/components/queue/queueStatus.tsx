@@ -25,7 +25,14 @@ export const QueueStatus = ({ item }: { item: QueueItem }) => {
   const { queue } = useAccount();
   const { clock } = useServices();
   const retry = useMutation({ mutationFn: queue.enqueue });
-  if (!item.refusal) return <PendingBadge item={item} />;
+  if (!item.refusal) {
+    return (
+      <View className="flex-row flex-wrap items-center">
+        <PendingBadge item={item} />
+        <Button variant="ghost" label="Send now" onPress={queue.resume} className="-my-2.5" />
+      </View>
+    );
+  }
 
   const confirmDiscard = () =>
     askConfirmation({

@@ -36,7 +36,14 @@ export const DateTimeInput = ({
       onChange(format(picked, mode === "date" ? "yyyy-MM-dd" : "HH:mm")),
   };
   if (Platform.OS === "ios")
-    return <DateTimePicker {...pickerProps} display="compact" accessibilityLabel={label} />;
+    return (
+      <DateTimePicker
+        {...pickerProps}
+        display="compact"
+        locale="en-GB"
+        accessibilityLabel={label}
+      />
+    );
 
   const text = mode === "date" ? format(date, "d MMMM yyyy") : value;
   return (

@@ -1,5 +1,6 @@
 import { useEffect } from "react";
-import { AccessibilityInfo, View } from "react-native";
+import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { getErrorMessage } from "@/lib/errors";
@@ -30,19 +31,21 @@ export const ToastHost = () => {
   }, [toast]);
 
   return (
-    <View
-      role="status"
-      pointerEvents="none"
-      className="absolute inset-x-0 items-center px-4 pb-18"
-      style={{ bottom }}
-    >
-      {toast && (
-        <View className="max-w-full rounded-control bg-primary px-4 py-3">
-          <Text variant="label" className="text-primary-foreground">
-            {toast.message}
-          </Text>
-        </View>
-      )}
-    </View>
+    <KeyboardStickyView pointerEvents="none" style={StyleSheet.absoluteFill}>
+      <View
+        role="status"
+        pointerEvents="none"
+        className="absolute inset-x-0 items-center px-4 pb-18"
+        style={{ bottom }}
+      >
+        {toast && (
+          <View className="max-w-full rounded-control bg-primary px-4 py-3">
+            <Text variant="label" className="text-primary-foreground">
+              {toast.message}
+            </Text>
+          </View>
+        )}
+      </View>
+    </KeyboardStickyView>
   );
 };
