@@ -53,6 +53,8 @@ export const Sheet = ({ title, description, hasUnsavedInput = false, children }:
           animationConfigs={animationConfigs}
           backgroundComponent={SheetBackground}
           handleComponent={null}
+          // Over-dragging needs padding below the content, into which a browser scrolls on focus.
+          overDragResistanceFactor={0}
           // Leaves sideways drags to the content.
           activeOffsetY={[-DRAG_THRESHOLD, DRAG_THRESHOLD]}
           enablePanDownToClose={!hasUnsavedInput}
