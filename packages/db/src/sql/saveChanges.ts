@@ -84,6 +84,9 @@ export const saveChanges = async (
     }
   }
 
+  const hasRows = clauses.length > 1;
+  if (!hasRows && jobs.length === 0 && !expectedVersion) return true;
+
   const [result] = await runStatement<{ isSaved: boolean }>(
     manager,
     `WITH ${clauses.join(", ")} ${ADD_JOBS_SQL}`,
