@@ -30,5 +30,3 @@ export const useColor = (token: ColorToken) => String(useCSSVariable(`--color-${
 
 export const HUE_BACKGROUNDS: Record<Hue, string> = { first: "bg-first", second: "bg-second" };
 export const HUE_BORDERS: Record<Hue, string> = { first: "border-first", second: "border-second" };
-
-export const getOtherHue = (hue: Hue): Hue => (hue === "first" ? "second" : "first");

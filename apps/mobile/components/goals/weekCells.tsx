@@ -1,8 +1,9 @@
 import type { Week } from "@bothways/core/contract/goals";
 import type { Hue } from "@bothways/core/contract/users";
+import { getOtherHue } from "@bothways/core/rules/hue";
 import { View } from "react-native";
 
-import { getOtherHue, HUE_BACKGROUNDS, HUE_BORDERS, mergeClassNames } from "@/lib/styles";
+import { HUE_BACKGROUNDS, HUE_BORDERS, mergeClassNames } from "@/lib/styles";
 
 import { Icon } from "../ui/icon";
 import { describeMetWeeks } from "./wording";

@@ -1,12 +1,12 @@
 import { getDateAtOffset } from "@bothways/core/calendar/dates";
 import type { Goal } from "@bothways/core/contract/goals";
+import { getOtherHue } from "@bothways/core/rules/hue";
 import { isMembershipActive } from "@bothways/core/rules/membership";
 import { getPartnerName } from "@bothways/core/text/phrases";
 import { useQuery } from "@tanstack/react-query";
 
 import { getDeviceDate } from "@/lib/formatDates";
 import { useStore } from "@/lib/stores/useStore";
-import { getOtherHue } from "@/lib/styles";
 
 import { getHomeOptions } from "../cache/queryOptions";
 import { useAccount, useHome, usePeople } from "../contexts";

@@ -5,6 +5,7 @@ import { INVITE_CODE_LENGTH, INVITE_LIFETIME_DAYS } from "../limits";
 import type { CoupleRecord, UserRecord } from "../records";
 import { type CoupleUpdate, queueNotice } from "./coupleState";
 import { endGoalEarly } from "./goals";
+import { getOtherHue } from "./hue";
 import { finishLiveSession } from "./liveSessions";
 
 // Omits 0/O/Q, 1/I/L, and one of each pair 2/Z, 5/S, 6/G, 8/B and U/V.
@@ -35,7 +36,7 @@ export const pairMembers = (
   const coupleId = update.couple.id;
   update.couple.pairedAt = update.now;
   joiner.coupleId = coupleId;
-  joiner.hue = inviter.hue === "first" ? "second" : "first";
+  joiner.hue = getOtherHue(inviter.hue);
 
   for (const goal of update.goals) {
     if (!goal.endedAt) goal.coupleId = coupleId;
